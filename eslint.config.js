@@ -4,6 +4,10 @@ export default [
   { ignores: ['**/dist/', '**/.cache/', '**/.expo/', 'app/android/', 'app/ios/', 'data/'] },
   ...reactNative,
   {
+    files: ['**/*.{js,mjs,cjs}'],
+    languageOptions: { parserOptions: { requireConfigFile: false } },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
