@@ -2,11 +2,8 @@ import reactNative from '@react-native/eslint-config/flat';
 
 export default [
   { ignores: ['**/dist/', '**/.cache/', '**/.expo/', 'app/android/', 'app/ios/', 'data/'] },
-  ...reactNative,
-  {
-    files: ['**/*.{js,mjs,cjs}'],
-    languageOptions: { parserOptions: { requireConfigFile: false } },
-  },
+  // The preset parses .js files as Flow, which we don't write.
+  ...reactNative.filter(config => !config.plugins?.['ft-flow']),
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
