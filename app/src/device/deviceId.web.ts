@@ -1,0 +1,1 @@
+export { installationId as deviceId } from './installationId';

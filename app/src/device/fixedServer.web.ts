@@ -1,0 +1,1 @@
+export const fixedServer: string | null = window.location.origin;

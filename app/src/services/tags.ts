@@ -1,0 +1,36 @@
+/** Kinds of server data. A query provides some, and a mutation that changes them refetches it. */
+export const TAGS = [
+  'Me',
+  'Home',
+  'Notification',
+  'Settings',
+  'Person',
+  'Team',
+  'List',
+  'Course',
+  'Module',
+  'Review',
+  'Certificate',
+  'Enrollment',
+  'Approval',
+  'Workflow',
+  'Delegation',
+  'Assessment',
+  'Attempt',
+  'Session',
+  'Roster',
+  'Calendar',
+  'Feed',
+  'Post',
+  'Survey',
+  'Document',
+  'Blog',
+  'Points',
+  'Badge',
+  'Reward',
+  'Redemption',
+  'Report',
+] as const;
+
+export type TagType = (typeof TAGS)[number];
+export type Tag = TagType | { type: TagType; id: string };

@@ -1,0 +1,3 @@
+// Modules that `listen` to the app's events, and so must load at start rather than with a screen.
+import './offlineCache';
+import './refresh';
