@@ -90,10 +90,13 @@ function buildersOver(build: EndpointBuilder<BaseQuery, TagType, 'api'>): Builde
   });
 
   return {
-    query: (route, options) =>
-      build.query({ ...reading(options), query: arg => ({ route, parts: partsOf(arg) }) }),
-    paged: (route, options) =>
-      build.infiniteQuery({
+    query: <R extends Route>(route: R, options?: ReadOptions<R>) =>
+      build.query<ResponseOf<R>, ReadArg<R>>({
+        ...reading(options),
+        query: arg => ({ route, parts: partsOf(arg) }),
+      }),
+    paged: <R extends Route>(route: R, options?: ReadOptions<R>) =>
+      build.infiniteQuery<ResponseOf<R>, ReadArg<R>, string | null>({
         ...reading(options),
         infiniteQueryOptions: {
           initialPageParam: null,
@@ -104,13 +107,13 @@ function buildersOver(build: EndpointBuilder<BaseQuery, TagType, 'api'>): Builde
           return { route, parts: { params, query: { ...query, cursor: pageParam } } };
         },
       }),
-    mutation: (route, options) =>
-      build.mutation({
+    mutation: <R extends Route>(route: R, options?: WriteOptions<R>) =>
+      build.mutation<ResponseOf<R>, WriteArg<R>>({
         ...writing(options),
         query: arg => ({ route, parts: partsOf(arg), options: { headers: partsOf(arg).headers } }),
       }),
-    upload: (route, options) =>
-      build.mutation({
+    upload: <R extends Route>(route: R, options?: WriteOptions<R>) =>
+      build.mutation<ResponseOf<R>, UploadArg<R>>({
         ...writing(options),
         query: arg => ({
           route,
@@ -135,7 +138,7 @@ export function addEndpoints<Definitions extends EndpointDefinitions>(
     endpoints: build => {
       const definitions = define(buildersOver(build));
       for (const [name, { extraOptions }] of Object.entries(definitions)) {
-        if (extraOptions?.offline) {
+        if ((extraOptions as ReadOptions<Route> | undefined)?.offline) {
           offlineEndpoints.add(name);
         }
       }

@@ -1,4 +1,4 @@
-import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { api, entriesRestored, offlineEndpoints, type CacheEntry } from '../services/api';
 import { toApiError } from '../services/apiError';
 import { listen } from './events';
@@ -65,16 +65,19 @@ async function store(key: string, entry: CacheEntry | null): Promise<void> {
   ]);
 }
 
+const ENTRY_CHANGES = [
+  'api/executeQuery/fulfilled',
+  'api/executeQuery/rejected',
+  api.internalActions.queryResultPatched.type,
+];
+
 function keyOf({ meta, payload }: UnknownAction): string {
   const source = (meta as { arg?: unknown } | undefined)?.arg ?? payload;
   return (source as { queryCacheKey: string }).queryCacheKey;
 }
 
 listen({
-  matcher: isAnyOf(
-    ({ type }) => /^api\/executeQuery\/(fulfilled|rejected)$/.test(type),
-    api.internalActions.queryResultPatched,
-  ),
+  predicate: action => ENTRY_CHANGES.includes(action.type),
   effect: async (action, { getState }) => {
     const key = keyOf(action);
     const entry: CacheEntry | undefined = getState().api.queries[key];
