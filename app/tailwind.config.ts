@@ -5,6 +5,8 @@ export default {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Components build these names from a tone, where Tailwind's scan cannot see them.
+  safelist: Object.keys(colors).flatMap(name => [`text-${name}`, `bg-${name}`]),
   theme: {
     colors,
     screens: { md: '768px', lg: `${DESK_WIDTH}px` },
@@ -23,6 +25,8 @@ export default {
       fontFamily: { sans: ['Roboto', 'system-ui', 'sans-serif'] },
       borderRadius: { input: '10px', header: '18px', sheet: '20px' },
       boxShadow: { sm: '0 1px 2px rgba(0, 0, 0, 0.08)', md: '0 1px 4px rgba(0, 0, 0, 0.16)' },
+      keyframes: { rise: { from: { transform: 'translateY(16px)' } } },
+      animation: { rise: 'rise 120ms ease-out' },
       maxWidth: { content: '760px', wide: '1200px', dialog: '520px' },
     },
   },

@@ -39,3 +39,6 @@ export type ColorName = keyof typeof colors;
 
 /** From this window width the menu stays open and sheets become dialogs. */
 export const DESK_WIDTH = 1024;
+
+/** A colour with a matching `-tint` that it can be read on. */
+export type Tone = 'brand' | 'neutral' | 'success' | 'pending' | 'danger' | 'info' | 'accent';

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DateInput, type DateInputProps } from '../device/DateInput';
+import { Field, inputFrame, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+
+export interface DateFieldProps
+  extends FieldProps, Pick<DateInputProps, 'value' | 'onChange' | 'min' | 'max' | 'disabled'> {
+  /** `date` holds `YYYY-MM-DD`, `time` holds `HH:mm`, and `datetime` both with a `T` between. */
+  mode?: 'date' | 'time' | 'datetime';
+  clearable?: boolean;
+}
+
+const USUAL_TIME = '09:00';
+
+/** A date or time as read off a wall clock, in no time zone. Empty text means none. */
+export function DateField({
+  mode = 'date',
+  value,
+  onChange,
+  min,
+  max,
+  disabled,
+  clearable,
+  ...field
+}: DateFieldProps): ReactElement {
+  const { label, error } = field;
+  const frame = inputFrame({ error, disabled });
+  const shared = { disabled, invalid: !!error };
+  const [date = '', time = ''] = value.split('T');
+  const join = (newDate: string, newTime: string): void =>
+    onChange(newDate || newTime ? `${newDate}T${newTime}` : '');
+
+  return (
+    <Field {...field}>
+      <View className="flex-row flex-wrap items-center gap-2">
+        {mode === 'datetime' ? (
+          <>
+            <View className={`${frame} grow-[3] basis-40`}>
+              <DateInput
+                {...shared}
+                mode="date"
+                label={`${label} date`}
+                value={date}
+                min={min}
+                max={max}
+                onChange={picked => join(picked, value ? time : USUAL_TIME)}
+              />
+            </View>
+            <View className={`${frame} grow-[2] basis-[136px]`}>
+              <DateInput
+                {...shared}
+                mode="time"
+                label={`${label} time`}
+                value={time}
+                onChange={picked => join(date, picked)}
+              />
+            </View>
+          </>
+        ) : (
+          <View className={`${frame} flex-1`}>
+            <DateInput {...shared} {...{ mode, label, value, onChange, min, max }} />
+          </View>
+        )}
+        {clearable && value !== '' && !disabled && (
+          <IconButton
+            icon="close"
+            label={`Clear ${label}`}
+            variant="round"
+            tone="secondary"
+            onPress={() => onChange('')}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}

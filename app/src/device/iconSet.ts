@@ -1,0 +1,2 @@
+// The native build embeds this icon font.
+export { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
