@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAction } from '../hooks/useAction';
-import { toFailure } from '../types/failure';
+import { toApiError } from '../services/apiError';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Notice } from './Notice';
@@ -41,7 +41,7 @@ export function ConfirmSheet({
       await onConfirm();
       close();
     },
-    error => setFailure(toFailure(error).message),
+    error => setFailure(toApiError(error).message),
   );
   return (
     <Sheet

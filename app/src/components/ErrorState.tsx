@@ -1,7 +1,7 @@
 import { NOT_FOUND } from '@learning/core/contract/refusal';
 import type { ReactElement } from 'react';
 import { useBackAction } from '../hooks/useBackAction';
-import { toFailure } from '../types/failure';
+import { toApiError } from '../services/apiError';
 import { DeniedState } from './DeniedState';
 import { EmptyState } from './EmptyState';
 
@@ -13,7 +13,7 @@ interface Props {
 /** Says why something did not load, and what to do next. */
 export function ErrorState({ error, onRetry }: Props): ReactElement {
   const back = useBackAction();
-  const { status, code, message } = toFailure(error);
+  const { status, code, message } = toApiError(error);
   if (status === 403) return <DeniedState message={message} />;
   if (status === 404) {
     return (

@@ -1,15 +1,12 @@
-import { DrawerActions, NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '../config/classNames';
-import { useIsDesk } from '../hooks/useIsDesk';
+import { useHeaderButton } from '../navigation/headerButton';
 import { IconButton } from './IconButton';
 import { useColumn } from './ScreenBody';
 import { Text } from './Text';
-
-/** The names of the screens that the side menu lists. They show the menu button, not Back. */
-export const MenuScreensContext = createContext<readonly string[]>([]);
 
 const BUTTONS = {
   menu: { icon: 'menu', label: 'Open menu', variant: 'raised' },
@@ -21,7 +18,7 @@ export interface HeaderProps {
   title: string;
   subtitle?: string;
   /** Left out, it follows from the screen's place in the navigation. */
-  leading?: keyof typeof BUTTONS | 'none';
+  leading?: 'back' | 'close' | 'none';
   /** Replaces going back, to ask a question first. */
   onLeave?: () => void;
   /** One control on the right. */
@@ -37,17 +34,13 @@ function LeadingButton({
   onLeave,
 }: Pick<HeaderProps, 'leading' | 'onLeave'>): ReactElement | null {
   const navigation = use(NavigationContext);
-  const route = use(NavigationRouteContext);
-  const inMenu = use(MenuScreensContext).includes(route?.name ?? '');
-  const desk = useIsDesk();
+  const usual = useHeaderButton();
+  const kind = leading ?? usual?.kind ?? 'none';
+  if (kind === 'none') return null;
 
-  const isFirst = navigation?.getState().routes[0]?.key === route?.key;
-  const kind = leading ?? (inMenu ? 'menu' : isFirst ? 'none' : 'back');
-  if (kind === 'none' || (kind === 'menu' && desk)) return null;
-
-  const openMenu = (): void => navigation?.dispatch(DrawerActions.openDrawer());
-  const leave = onLeave ?? (() => navigation?.goBack());
-  return <IconButton key={kind} {...BUTTONS[kind]} onPress={kind === 'menu' ? openMenu : leave} />;
+  const goBack = usual?.kind === 'back' ? usual.onPress : () => navigation?.goBack();
+  const onPress = usual && kind === 'menu' ? usual.onPress : (onLeave ?? goBack);
+  return <IconButton key={kind} {...BUTTONS[kind]} onPress={onPress} />;
 }
 
 export function Header({

@@ -1,5 +1,6 @@
-import moment from 'moment';
+import moment from 'moment-timezone';
 import type { ReactElement } from 'react';
+import { useTimeZone } from '../hooks/useTime';
 import { DateField, type DateFieldProps } from './DateField';
 
 export interface InstantFieldProps extends Omit<DateFieldProps, 'mode' | 'value' | 'onChange'> {
@@ -10,15 +11,16 @@ export interface InstantFieldProps extends Omit<DateFieldProps, 'mode' | 'value'
 
 const WALL_CLOCK = 'YYYY-MM-DD[T]HH:mm';
 
-/** A deadline or other instant, entered in the device's time zone. */
+/** A deadline or other instant, entered in the viewer's time zone. */
 export function InstantField({ value, onChange, ...field }: InstantFieldProps): ReactElement {
+  const zone = useTimeZone();
   return (
     <DateField
       {...field}
       mode="datetime"
-      value={value?.endsWith('Z') ? moment(value).format(WALL_CLOCK) : (value ?? '')}
+      value={value?.endsWith('Z') ? moment.tz(value, zone).format(WALL_CLOCK) : (value ?? '')}
       onChange={text => {
-        const entered = moment(text, WALL_CLOCK, true);
+        const entered = moment.tz(text, WALL_CLOCK, true, zone);
         onChange(entered.isValid() ? entered.toISOString() : text || null);
       }}
     />

@@ -1,7 +1,7 @@
 import { use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { cn } from '../config/classNames';
-import { toFailure } from '../types/failure';
+import { toApiError } from '../services/apiError';
 import { visibleData, type PagedResult } from '../types/query';
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';
@@ -60,7 +60,7 @@ export function PagedList<Item>({
     if (hasNextPage && failed) {
       return (
         <Notice tone="warning" action={{ label: 'Try again', onPress: fetchNextPage }}>
-          {toFailure(error).message}
+          {toApiError(error).message}
         </Notice>
       );
     }

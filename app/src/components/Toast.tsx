@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { toFailure } from '../types/failure';
+import { toApiError } from '../services/apiError';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -32,7 +32,7 @@ export function showToast(message: string, kind: Kind = 'success'): void {
   present();
 }
 
-export const showError = (error: unknown): void => showToast(toFailure(error).message, 'error');
+export const showError = (error: unknown): void => showToast(toApiError(error).message, 'error');
 
 function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   if (!isVisible) return null;

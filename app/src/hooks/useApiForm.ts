@@ -8,7 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { toFailure } from '../types/failure';
+import { toApiError } from '../services/apiError';
 import { useAction } from './useAction';
 
 interface Options<Input, Output> {
@@ -39,7 +39,7 @@ export function useApiForm<Input extends FieldValues, Output>(
 
   const showRefusal = (error: unknown): void => {
     submitted.current = null;
-    const { message, fields = {} } = toFailure(error);
+    const { message, fields = {} } = toApiError(error);
     const faults = Object.entries(fields).filter(([name]) => name !== '');
     faults.forEach(([name, fault], index) =>
       form.setError(

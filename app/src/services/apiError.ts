@@ -23,3 +23,10 @@ export function toApiError(error: unknown): ApiError {
   }
   return 'name' in error && error.name === 'AbortError' ? CANCELLED : UNEXPECTED;
 }
+
+/** A failure on the device, worded for its user and shown wherever a failed call would be. */
+export const deviceError = (message: string): ApiError => ({
+  status: null,
+  code: 'device',
+  message,
+});

@@ -1,5 +1,5 @@
 import type { Page } from '@learning/core/contract/views';
-import { toFailure } from './failure';
+import { toApiError } from '../services/apiError';
 
 /** The part of an RTK Query hook's result that the shared views read. */
 export interface QueryResult<Data> {
@@ -17,6 +17,6 @@ export interface PagedResult<Item> extends QueryResult<{ pages: Page<Item>[] }> 
 
 /** Cached data outlives a failed refresh, unless the server has since removed or forbidden it. */
 export function visibleData<Data>({ currentData, error }: QueryResult<Data>): Data | undefined {
-  const { status } = toFailure(error);
+  const { status } = toApiError(error);
   return status === 403 || status === 404 ? undefined : currentData;
 }
