@@ -1,0 +1,15 @@
+import type { ServerModule } from '../platform/ServerModule';
+import type { Settings } from '../platform/settings';
+import { homeModule } from './home/routes';
+import { peopleModule } from './people/routes';
+import { demoSignInModule } from './signIn/demoRoutes';
+import { signInModule } from './signIn/routes';
+import { systemModule } from './system/routes';
+
+export const modulesFor = (settings: Settings): ServerModule[] => [
+  systemModule,
+  signInModule,
+  ...(settings.demo ? [demoSignInModule] : []),
+  peopleModule,
+  homeModule,
+];

@@ -1,0 +1,37 @@
+import { signInRoutes } from '@learning/core/contract/signIn';
+import { eq, lte } from 'drizzle-orm';
+import { handle } from '../../platform/http/endpoint';
+import type { ServerModule } from '../../platform/ServerModule';
+import { signIns, signInTrips } from './tables';
+import { issueToken } from './tokens';
+import { finishTrip, redeemCode, startTrip } from './trips';
+
+export const signInModule: ServerModule = {
+  endpoints: [
+    handle(signInRoutes.start, async ({ scope, query: { state, ...app }, reply }) =>
+      reply.redirect(await startTrip(scope, { ...app, appState: state })),
+    ),
+    handle(signInRoutes.callback, async ({ scope, request, reply }) =>
+      reply.redirect(
+        await finishTrip(scope, new URL(request.url, scope.settings.PUBLIC_URL).searchParams),
+      ),
+    ),
+    handle(signInRoutes.createSession, async ({ scope, body }) =>
+      issueToken(scope, await redeemCode(scope, body.code, body.codeVerifier)),
+    ),
+    handle(signInRoutes.endSession, async ({ scope, caller }) => {
+      await scope.db.delete(signIns).where(eq(signIns.tokenHash, caller.tokenHash));
+      return { ok: true as const };
+    }),
+  ],
+  timedWork: [
+    {
+      name: 'forget-expired-sign-ins',
+      schedule: '0 * * * *',
+      async run({ db, now }) {
+        await db.delete(signIns).where(lte(signIns.expiresAt, now));
+        await db.delete(signInTrips).where(lte(signInTrips.expiresAt, now));
+      },
+    },
+  ],
+};

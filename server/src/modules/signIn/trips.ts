@@ -1,0 +1,77 @@
+import { SIGN_IN_RETURN } from '@learning/core/contract/signIn';
+import { MINUTE, shift } from '@learning/core/rules/time';
+import { and, eq, gt, isNull } from 'drizzle-orm';
+import type { Identity } from '../../platform/identity';
+import { Refusal } from '../../platform/refusals';
+import type { Scope } from '../../platform/scope';
+import { digest, newSecret } from '../../platform/secrets';
+import { signInTrips } from './tables';
+
+const TIME_AT_PROVIDER = 30 * MINUTE;
+const CODE_LIFETIME = 2 * MINUTE;
+const EXPIRED = 'That sign-in took too long or was already used. Sign in again.';
+
+type AppRequest = Pick<typeof signInTrips.$inferSelect, 'client' | 'appState' | 'codeChallenge'>;
+
+const backToApp = (client: AppRequest['client'], answer: Record<string, string>): string =>
+  `${SIGN_IN_RETURN[client]}?${new URLSearchParams(answer)}`;
+
+/** Answers the address of the provider's sign-in page. */
+export async function startTrip(scope: Scope, app: AppRequest): Promise<string> {
+  const trip = { state: newSecret(), verifier: newSecret() };
+  await scope.db
+    .insert(signInTrips)
+    .values({ ...app, ...trip, expiresAt: shift(scope.now, TIME_AT_PROVIDER) });
+  return scope.identity.signInUrl(trip);
+}
+
+/** Answers the app's address, carrying a one-time code or the reason that there is none. */
+export async function finishTrip(scope: Scope, answer: URLSearchParams): Promise<string> {
+  const isOpen = and(
+    eq(signInTrips.state, answer.get('state') ?? ''),
+    isNull(signInTrips.codeHash),
+    gt(signInTrips.expiresAt, scope.now),
+  );
+  const [trip] = await scope.db.select().from(signInTrips).where(isOpen);
+  if (!trip) {
+    return backToApp('web', { error: 'expired', message: EXPIRED });
+  }
+  try {
+    const identity = await scope.identity.identify(answer, trip);
+    const code = newSecret();
+    await scope.db
+      .update(signInTrips)
+      .set({ identity, codeHash: digest(code), expiresAt: shift(scope.now, CODE_LIFETIME) })
+      .where(isOpen);
+    return backToApp(trip.client, { state: trip.appState, code });
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return backToApp(trip.client, {
+        state: trip.appState,
+        error: error.code,
+        message: error.message,
+      });
+    }
+    throw error;
+  }
+}
+
+/** A code works once, and only for the app that holds the verifier it was bound to. */
+export async function redeemCode(
+  scope: Scope,
+  code: string,
+  codeVerifier: string,
+): Promise<Identity> {
+  const [trip] = await scope.db
+    .delete(signInTrips)
+    .where(eq(signInTrips.codeHash, digest(code)))
+    .returning();
+  if (
+    !trip?.identity ||
+    trip.expiresAt <= scope.now ||
+    trip.codeChallenge !== digest(codeVerifier)
+  ) {
+    throw new Refusal(400, 'expired', EXPIRED);
+  }
+  return trip.identity;
+}

@@ -1,0 +1,62 @@
+import moment from 'moment-timezone';
+import * as z from 'zod';
+import { StartupError } from './StartupError';
+
+const list = z.string().transform(value =>
+  value
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean),
+);
+
+const environment = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default('0.0.0.0'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform(url => new URL(url).origin)
+    .optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+
+  COMPANY_NAME: z.string(),
+  TIME_ZONE: z
+    .string()
+    .refine(name => moment.tz.zone(name), 'Use an IANA zone, such as Europe/London'),
+  ALLOWED_DOMAINS: list,
+  ADMIN_EMAILS: list,
+  SIGN_IN_DAYS: z.coerce.number().positive().max(365).default(14),
+
+  OIDC_ISSUER: z.url().optional(),
+  OIDC_CLIENT_ID: z.string().optional(),
+  OIDC_CLIENT_SECRET: z.string().optional(),
+});
+
+const DEMO_DEFAULTS = {
+  COMPANY_NAME: 'Example Company',
+  TIME_ZONE: moment.tz.guess(),
+  ALLOWED_DOMAINS: 'example.com',
+  ADMIN_EMAILS: 'admin@example.com,admin2@example.com',
+};
+
+export type Settings = Omit<z.output<typeof environment>, 'PUBLIC_URL'> & {
+  /** The address that people open, without a closing slash. */
+  PUBLIC_URL: string;
+  demo: boolean;
+};
+
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const demo = !given.OIDC_ISSUER;
+  // Anyone can be anyone in the demo company, so it never listens beyond this machine.
+  const parsed = environment.safeParse(
+    demo ? { ...DEMO_DEFAULTS, ...given, HOST: '127.0.0.1' } : given,
+  );
+  if (!parsed.success) {
+    const problems = parsed.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
+    throw new StartupError(`Check these settings:\n${problems.join('\n')}`);
+  }
+  const { PORT, PUBLIC_URL = `http://127.0.0.1:${PORT}` } = parsed.data;
+  return { ...parsed.data, PUBLIC_URL, demo };
+}
