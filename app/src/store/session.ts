@@ -2,6 +2,7 @@ import type { User } from '@learning/core/contract/people';
 import { signInRoutes, type SignIn } from '@learning/core/contract/signIn';
 import { randomUUID } from 'expo-crypto';
 import { STORAGE_KEYS } from '../config/storageKeys';
+import { forgetFiles } from '../device/files';
 import { secrets } from '../device/secrets';
 import { api } from '../services/api';
 import { callRoute, connect, currentToken } from '../services/client';
@@ -28,6 +29,9 @@ const enter =
 export const saveUser =
   (user: User | null): AppThunk<Promise<void>> =>
   async dispatch => {
+    if (currentToken() === null) {
+      return;
+    }
     const account = { ownerId: user?.id ?? randomUUID(), user };
     await Promise.all([deviceStorage.set(STORAGE_KEYS.account, account), dispatch(enter(account))]);
   };
@@ -64,12 +68,12 @@ export const endSession =
     connect({ token: null });
     dispatch(signedOut({ userId: account.ownerId, expired }));
     dispatch(api.util.resetApiState());
-    await eraseOfflineCache();
     // Another browser tab may have signed in since.
     if ((await secrets.get(STORAGE_KEYS.token)) === token) {
       await secrets.remove(STORAGE_KEYS.token);
       await deviceStorage.remove(STORAGE_KEYS.account);
     }
+    await Promise.all([eraseOfflineCache(), forgetFiles()]);
   };
 
 /** Works offline too: the device forgets the token, which then lapses on the server. */

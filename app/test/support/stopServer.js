@@ -1,0 +1,7 @@
+const { once } = require('node:events');
+
+module.exports = async function stopServer() {
+  if (globalThis.testServer.kill()) {
+    await once(globalThis.testServer, 'exit');
+  }
+};
