@@ -19,7 +19,10 @@ const browser = jest.mocked(openAuthSessionAsync);
 async function chooseAccount(startUrl: string, email: string): Promise<string> {
   const start = await outside.get(startUrl, { maxRedirects: 0 });
   const state = new URL(start.headers.location, SERVER).searchParams.get('state');
-  const end = await outside.get('/api/auth/callback', { params: { state, email }, maxRedirects: 0 });
+  const end = await outside.get('/api/auth/callback', {
+    params: { state, email },
+    maxRedirects: 0,
+  });
   return end.headers.location;
 }
 
@@ -31,7 +34,10 @@ const browserSignsIn = (email: string) =>
 
 const expectScreen = (name: string, params?: object) =>
   waitFor(() =>
-    expect(navigationRef.current?.getCurrentRoute()).toMatchObject({ name, ...(params && { params }) }),
+    expect(navigationRef.current?.getCurrentRoute()).toMatchObject({
+      name,
+      ...(params && { params }),
+    }),
   );
 
 async function renderSignedOut(link?: string) {

@@ -11,4 +11,6 @@ export function keepLink(link: string | null): void {
 }
 
 /** A browser opens a link by loading the page. */
-export const watchLinks = (_onLink: (link: string) => void): (() => void) => () => {};
+export const watchLinks =
+  (_onLink: (link: string) => void): (() => void) =>
+  () => {};

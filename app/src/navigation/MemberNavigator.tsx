@@ -67,29 +67,29 @@ export function MemberNavigator(): ReactElement {
   const desk = useIsDesk();
   const { width } = useWindowDimensions();
   return (
-      <NavigationContainer ref={navigationRef} linking={linking} {...useContainerOptions()}>
-        <Drawer.Navigator
-          drawerContent={renderMenu}
-          screenOptions={{
-            ...NO_HEADER,
-            drawerType: desk ? 'permanent' : 'front',
-            drawerStyle: {
-              width: desk ? 288 : Math.min(width * 0.86, 360),
-              backgroundColor: colors.menu,
-              borderEndWidth: 0,
-              borderRightWidth: 0,
-              borderTopRightRadius: desk ? 0 : 22,
-              borderBottomRightRadius: desk ? 0 : 22,
-              overflow: 'hidden',
-            },
-            overlayColor: colors.scrim,
-            overlayAccessibilityLabel: 'Back to the screen',
-            // The same edge swipe is Back on both phones.
-            swipeEdgeWidth: 0,
-          }}
-        >
-          <Drawer.Screen name="Main" component={Main} />
-        </Drawer.Navigator>
-      </NavigationContainer>
+    <NavigationContainer ref={navigationRef} linking={linking} {...useContainerOptions()}>
+      <Drawer.Navigator
+        drawerContent={renderMenu}
+        screenOptions={{
+          ...NO_HEADER,
+          drawerType: desk ? 'permanent' : 'front',
+          drawerStyle: {
+            width: desk ? 288 : Math.min(width * 0.86, 360),
+            backgroundColor: colors.menu,
+            borderEndWidth: 0,
+            borderRightWidth: 0,
+            borderTopRightRadius: desk ? 0 : 22,
+            borderBottomRightRadius: desk ? 0 : 22,
+            overflow: 'hidden',
+          },
+          overlayColor: colors.scrim,
+          overlayAccessibilityLabel: 'Back to the screen',
+          // The same edge swipe is Back on both phones.
+          swipeEdgeWidth: 0,
+        }}
+      >
+        <Drawer.Screen name="Main" component={Main} />
+      </Drawer.Navigator>
+    </NavigationContainer>
   );
 }

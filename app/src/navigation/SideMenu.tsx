@@ -33,7 +33,8 @@ function showOverHome(name: ScreenName): void {
   navigationRef.dispatch(state => {
     const routes = Array.from(
       new Set(['Home', name]),
-      (each, index) => (state.routes[index]?.name === each && state.routes[index]) || { name: each },
+      (each, index) =>
+        (state.routes[index]?.name === each && state.routes[index]) || { name: each },
     );
     return CommonActions.reset({ ...state, routes, index: routes.length - 1 } as typeof state);
   });
@@ -118,11 +119,19 @@ export function SideMenu({ state, navigation }: DrawerContentComponentProps): Re
           </View>
         ))}
         <View className="mt-auto pt-4">
-          <MenuRow label="Sign out" icon="logout" look="danger" onPress={() => dispatch(signOut())} />
+          <MenuRow
+            label="Sign out"
+            icon="logout"
+            look="danger"
+            onPress={() => dispatch(signOut())}
+          />
         </View>
       </ScrollView>
 
-      <View className="border-t border-white/15 bg-white/5" style={{ paddingBottom: insets.bottom }}>
+      <View
+        className="border-t border-white/15 bg-white/5"
+        style={{ paddingBottom: insets.bottom }}
+      >
         <Text variant="small" tone="hairline" className="px-7 py-3">
           {`Version ${version}`}
         </Text>

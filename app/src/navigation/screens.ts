@@ -11,14 +11,14 @@ import { videoScreens } from './routes/video';
 import type { Screen } from './screen';
 
 export const SCREENS = {
-...homeScreens,
-...peopleScreens,
-...approvalScreens,
-...courseScreens,
-...assessmentScreens,
-...sessionScreens,
-...communityScreens,
-...videoScreens,
+  ...homeScreens,
+  ...peopleScreens,
+  ...approvalScreens,
+  ...courseScreens,
+  ...assessmentScreens,
+  ...sessionScreens,
+  ...communityScreens,
+  ...videoScreens,
 };
 
 export type ScreenName = keyof typeof SCREENS;

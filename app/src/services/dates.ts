@@ -49,7 +49,8 @@ export interface DateFormats {
 
 const NEAR_DAYS: Record<number, string> = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-const away = (sign: number, amount: string): string => (sign > 0 ? `In ${amount}` : `${amount} ago`);
+const away = (sign: number, amount: string): string =>
+  sign > 0 ? `In ${amount}` : `${amount} ago`;
 
 export function dateFormats(zone: string, now: () => Instant): DateFormats {
   const local = (at: Instant) => moment.tz(at, zone);

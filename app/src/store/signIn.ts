@@ -88,7 +88,9 @@ export const signIn =
         state: started.state,
         codeChallenge: await challengeFor(started.codeVerifier),
       };
-      await dispatch(finishSignIn(await signInBrowser.open(routeUrl(signInRoutes.start, { query }))));
+      await dispatch(
+        finishSignIn(await signInBrowser.open(routeUrl(signInRoutes.start, { query }))),
+      );
     } catch (error) {
       dispatch(signInProblemChanged(failure(toApiError(error).message)));
     }

@@ -3,19 +3,41 @@ import { screen } from '../screen';
 
 /** Shown in place of everything else to a signed-in person who has no user yet. */
 export const registrationScreen = screen({
- path: '', title: 'Set up your profile' });
+  path: '',
+  title: 'Set up your profile',
+});
 
 export const peopleScreens = {
-Profile: screen({
-path: LINK_PATHS.profile, title: 'Profile',}),
-Team: screen({
-path: LINK_PATHS.team, title: 'Team members',access: 'manager',}),
-AdminPeople: screen({
-path: LINK_PATHS.adminPeople, title: 'People',access: 'admin',console: { icon: 'account-group', hint: 'Roles, managers and departments' },}),
-AdminPerson: screen<{ id: string }>({
-path: 'admin/person/:id', title: 'Person',access: 'admin',}),
-PeopleImport: screen({
-path: 'admin/people-import', title: 'Import people',access: 'admin',console: { icon: 'account-arrow-up', hint: 'From a CSV or Excel file' },}),
-AdminLists: screen({
-path: 'admin/lists', title: 'Lists',access: 'admin',console: { icon: 'format-list-bulleted', hint: 'Departments, job roles and KPI tags' },}),
+  Profile: screen({
+    path: LINK_PATHS.profile,
+    title: 'Profile',
+  }),
+  Team: screen({
+    path: LINK_PATHS.team,
+    title: 'Team members',
+    access: 'manager',
+  }),
+  AdminPeople: screen({
+    path: LINK_PATHS.adminPeople,
+    title: 'People',
+    access: 'admin',
+    console: { icon: 'account-group', hint: 'Roles, managers and departments' },
+  }),
+  AdminPerson: screen<{ id: string }>({
+    path: 'admin/person/:id',
+    title: 'Person',
+    access: 'admin',
+  }),
+  PeopleImport: screen({
+    path: 'admin/people-import',
+    title: 'Import people',
+    access: 'admin',
+    console: { icon: 'account-arrow-up', hint: 'From a CSV or Excel file' },
+  }),
+  AdminLists: screen({
+    path: 'admin/lists',
+    title: 'Lists',
+    access: 'admin',
+    console: { icon: 'format-list-bulleted', hint: 'Departments, job roles and KPI tags' },
+  }),
 };

@@ -1,6 +1,9 @@
 import { screen } from '../screen';
 
 export const videoScreens = {
-Room: screen<{ sessionId: string }>({
-path: 'room/:sessionId', title: 'Video room',onDemand: true,}),
+  Room: screen<{ sessionId: string }>({
+    path: 'room/:sessionId',
+    title: 'Video room',
+    onDemand: true,
+  }),
 };
