@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ToastHost } from './src/components/Toast';
@@ -14,13 +13,11 @@ export default function App(): ReactElement {
 
   return (
     <Provider store={store}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <StatusBar barStyle="dark-content" />
-          <RootNavigator />
-          <ToastHost />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle="dark-content" />
+        <RootNavigator />
+        <ToastHost />
+      </SafeAreaProvider>
     </Provider>
   );
 }
