@@ -5,6 +5,7 @@ import { demoIdentity } from './modules/signIn/demoIdentity';
 import { systemClock } from './platform/clock';
 import type { Database } from './platform/database/Database';
 import { openPostgres } from './platform/database/postgres';
+import { sharedKey } from './platform/database/serverKeys';
 import { diskStore } from './platform/files/diskStore';
 import type { Services } from './platform/scope';
 import type { Settings } from './platform/settings';
@@ -24,10 +25,13 @@ function throwawayFolder(): string {
 }
 
 export async function openServices(settings: Settings, inMemory = false): Promise<Services> {
+  const database = await openDatabase(settings, inMemory);
+  await database.migrate();
   return {
     settings,
     clock: systemClock,
-    database: await openDatabase(settings, inMemory),
+    database,
+    linkKey: await sharedKey(database.db, 'links'),
     files: diskStore(inMemory ? throwawayFolder() : join(settings.DATA_DIR, 'files')),
     identity: demoIdentity,
   };

@@ -3,10 +3,9 @@ import { claimDatabase } from './platform/database/installation';
 import { startJobs } from './platform/jobs';
 import { openScope, type Services } from './platform/scope';
 
-/** Prepares the database, then serves until the process is told to stop. */
+/** Claims the database, then serves until the process is told to stop. */
 export async function serve(services: Services): Promise<void> {
   const { database, settings } = services;
-  await database.migrate();
   // One transaction, so that a first start that is interrupted leaves no half of a demo company.
   await openScope(services).transact(async tx => {
     if ((await claimDatabase(tx)) && settings.demo) {

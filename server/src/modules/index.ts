@@ -1,5 +1,7 @@
 import type { ServerModule } from '../platform/ServerModule';
 import type { Settings } from '../platform/settings';
+import { certificatesModule } from './certificates/routes';
+import { filesModule } from './files/routes';
 import { homeModule } from './home/routes';
 import { peopleModule } from './people/routes';
 import { demoSignInModule } from './signIn/demoRoutes';
@@ -8,6 +10,8 @@ import { systemModule } from './system/routes';
 
 export const modulesFor = (settings: Settings): ServerModule[] => [
   systemModule,
+  filesModule,
+  certificatesModule,
   signInModule,
   ...(settings.demo ? [demoSignInModule] : []),
   peopleModule,

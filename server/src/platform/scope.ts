@@ -12,15 +12,14 @@ export interface Services {
   identity: IdentityProvider;
   files: FileStore;
   settings: Settings;
+  /** Signs links to files. */
+  linkKey: string;
 }
 
 /** One request's or job's view of the server: a single "now", and the open transaction if any. */
-export interface Scope {
+export interface Scope extends Omit<Services, 'database' | 'clock'> {
   db: Db;
   now: Instant;
-  settings: Settings;
-  files: FileStore;
-  identity: IdentityProvider;
   /**
    * Runs `work` in a transaction, or in the one already open. Query only through the scope that
    * `work` receives: the embedded database has one connection, so the outer scope would wait forever.
@@ -28,13 +27,11 @@ export interface Scope {
   transact<Result>(work: (tx: Scope) => Promise<Result>): Promise<Result>;
 }
 
-export function openScope({ database, clock, settings, files, identity }: Services): Scope {
+export function openScope({ database, clock, ...shared }: Services): Scope {
   const scope: Scope = {
+    ...shared,
     db: database.db,
     now: clock.now(),
-    settings,
-    files,
-    identity,
     transact: work =>
       database.transact(db => {
         const tx: Scope = { ...scope, db, transact: nested => nested(tx) };

@@ -52,6 +52,7 @@ export async function startCompany({ now = START, env = {}, demo = false, ...ove
     clock,
     settings,
     identity: demoIdentity,
+    linkKey: 'test',
     files: diskStore(join(dataDir, 'files')),
     ...overrides,
   };

@@ -6,3 +6,9 @@ export const installation = pgTable('installation', {
   id: uuid().notNull().defaultRandom(),
   kind: text({ enum: ['demo', 'real'] }).notNull(),
 });
+
+/** Keys that every server on this database must share. */
+export const serverKeys = pgTable('server_keys', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});
