@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { AssessmentInput, Question, QuestionInput } from '@learning/core/contract/assessments';
+import { eq } from 'drizzle-orm';
+import { conflict, found } from '../../platform/refusals';
+import type { Scope } from '../../platform/scope';
+import { courses } from '../catalog/tables';
+import { assessments, pastEditions } from './tables';
+
+export type AssessmentRow = typeof assessments.$inferSelect;
+
+export async function findAssessment(
+  scope: Scope,
+  courseId: string,
+): Promise<AssessmentRow | undefined> {
+  const [row] = await scope.db.select().from(assessments).where(eq(assessments.courseId, courseId));
+  return row;
+}
+
+/** Locks the course, since a first assessment has no row of its own for two editors to queue at. */
+export async function lockAssessment(
+  tx: Scope,
+  courseId: string,
+): Promise<AssessmentRow | undefined> {
+  const [course] = await tx.db
+    .select({ id: courses.id })
+    .from(courses)
+    .where(eq(courses.id, courseId))
+    .for('no key update');
+  return findAssessment(tx, found(course).id);
+}
+
+function withIds(sent: QuestionInput[], existing: Question[] = []): Question[] {
+  const unclaimed = new Set(existing.map(question => question.id));
+  return sent.map(({ id = '', ...question }) => ({
+    ...question,
+    id: unclaimed.delete(id) ? id : randomUUID(),
+  }));
+}
+
+async function retireEdition(tx: Scope, { id, edition, questions }: AssessmentRow): Promise<void> {
+  await tx.db.insert(pastEditions).values({ assessmentId: id, edition, questions });
+}
+
+/** `before` comes from `lockAssessment`. */
+export async function writeAssessment(
+  tx: Scope,
+  courseId: string,
+  before: AssessmentRow | undefined,
+  { version, ...input }: AssessmentInput,
+): Promise<AssessmentRow> {
+  if (version !== undefined && version !== (before?.version ?? 0)) {
+    throw conflict('edited_elsewhere', 'Someone else changed this assessment while you edited it.');
+  }
+  const questions = withIds(input.questions, before?.questions);
+  const values = { ...input, questions, questionCount: questions.length };
+  if (!before) {
+    const [created] = await tx.db
+      .insert(assessments)
+      .values({ ...values, courseId })
+      .returning();
+    return found(created);
+  }
+  const isNewEdition = !isDeepStrictEqual(questions, before.questions);
+  if (isNewEdition) {
+    await retireEdition(tx, before);
+  }
+  const [saved] = await tx.db
+    .update(assessments)
+    .set({ ...values, version: before.version + 1, edition: before.edition + Number(isNewEdition) })
+    .where(eq(assessments.id, before.id))
+    .returning();
+  return found(saved);
+}
+
+export async function deleteAssessment(tx: Scope, assessment: AssessmentRow): Promise<void> {
+  await retireEdition(tx, assessment);
+  await tx.db.delete(assessments).where(eq(assessments.id, assessment.id));
+}
