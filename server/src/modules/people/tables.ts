@@ -10,6 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns';
+import { standingColumns, standingConstraints } from './standing';
 
 export const users = pgTable(
   'users',
@@ -28,6 +29,7 @@ export const users = pgTable(
     active: boolean().notNull().default(true),
     /** The balance: points earned less points spent. */
     points: integer().notNull().default(0),
+    ...standingColumns,
     avatarFileId: uuid(),
     timeZone: text(),
     wantsMail: boolean().notNull().default(true),
@@ -39,5 +41,9 @@ export const users = pgTable(
     registeredAt: instant(),
     createdAt: instant().notNull(),
   },
-  table => [uniqueIndex().on(table.issuer, table.subject), index().on(table.managerId)],
+  table => [
+    uniqueIndex().on(table.issuer, table.subject),
+    index().on(table.managerId),
+    ...standingConstraints(table),
+  ],
 );
