@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import * as z from 'zod';
 import { NOT_FOUND } from './refusal';
 
@@ -46,6 +47,11 @@ export const instant = z.iso
   })
   .refine(value => value >= '1971' && value < '2200', 'Enter a year from 1971 to 2199.')
   .overwrite(value => new Date(value).toISOString());
+
+const UNKNOWN_ZONE = 'Choose a known time zone, such as Europe/London.';
+const ZONES = new Set(moment.tz.names());
+
+export const timeZone = z.string(UNKNOWN_ZONE).refine(name => ZONES.has(name), UNKNOWN_ZONE);
 
 /** `true` or `false` in a query string. */
 export const flag = z.union([z.boolean(), z.stringbool()]);

@@ -1,9 +1,11 @@
 import type { ServerModule } from '../platform/ServerModule';
 import type { Settings } from '../platform/settings';
+import { calendarModule } from './calendar/routes';
 import { certificatesModule } from './certificates/routes';
 import { filesModule } from './files/routes';
 import { homeModule } from './home/routes';
 import { peopleModule } from './people/routes';
+import { sessionsModule } from './sessions/routes';
 import { demoSignInModule } from './signIn/demoRoutes';
 import { signInModule } from './signIn/routes';
 import { systemModule } from './system/routes';
@@ -15,5 +17,7 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   signInModule,
   ...(settings.demo ? [demoSignInModule] : []),
   peopleModule,
+  sessionsModule,
+  calendarModule,
   homeModule,
 ];

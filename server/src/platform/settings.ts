@@ -28,6 +28,9 @@ const environment = z.object({
   ADMIN_EMAILS: list,
   SIGN_IN_DAYS: z.coerce.number().positive().max(365).default(14),
 
+  /** A Janus video server, which lifts the limit on a virtual session's seats. */
+  JANUS_URL: z.url().optional(),
+
   OIDC_ISSUER: z.url().optional(),
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_CLIENT_SECRET: z.string().optional(),

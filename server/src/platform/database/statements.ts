@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import { type Db, DRIZZLE_OPTIONS } from './Database';
 
@@ -39,3 +39,7 @@ export function preparedSql<Row = never>(query: SQL): Statement<Row[]> {
 export async function queryRows<Row = never>({ db }: { db: Db }, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
+
+/** A timestamp as an `Instant`, for written-out SQL and for values inside JSON. */
+export const isoText = (timestamp: SQL): SQL =>
+  sql`to_char((${timestamp}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
