@@ -4,6 +4,7 @@ import { calendarModule } from './calendar/routes';
 import { certificatesModule } from './certificates/routes';
 import { filesModule } from './files/routes';
 import { homeModule } from './home/routes';
+import { importsModule } from './imports/previews';
 import { peopleModule } from './people/routes';
 import { sessionsModule } from './sessions/routes';
 import { demoSignInModule } from './signIn/demoRoutes';
@@ -19,5 +20,6 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   peopleModule,
   sessionsModule,
   calendarModule,
+  importsModule({}),
   homeModule,
 ];

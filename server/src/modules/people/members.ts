@@ -4,6 +4,7 @@ import { prepared, preparedSql } from '../../platform/database/statements';
 import type { Member } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
+import { fileLink } from '../files/links';
 import { users } from './tables';
 
 /** The columns of `personView`. */
@@ -26,7 +27,15 @@ export const memberColumns = {
   createdAt: users.createdAt,
 };
 
-export const toUser = (member: Member): User => ({ ...member, avatarUrl: null });
+export const withAvatar = <Row extends { avatarFileId: string | null }>(
+  scope: Scope,
+  row: Row,
+): Row & { avatarUrl: string | null } => ({
+  ...row,
+  avatarUrl: row.avatarFileId && fileLink(scope, row.avatarFileId),
+});
+
+export const toUser = (scope: Scope, member: Member): User => withAvatar(scope, member);
 
 const lockUser = prepared(db =>
   db
@@ -54,11 +63,11 @@ export const isAbove = async (scope: Scope, managerId: string, userId: string): 
 
 /** A person's records are for them, the managers above them and admins. */
 export async function assertMaySee(scope: Scope, viewer: Member, userId: string): Promise<void> {
-  if (
-    viewer.id !== userId &&
-    viewer.role !== 'admin' &&
-    !(await isAbove(scope, viewer.id, userId))
-  ) {
+  const allowed =
+    viewer.id === userId ||
+    viewer.role === 'admin' ||
+    (viewer.role === 'manager' && (await isAbove(scope, viewer.id, userId)));
+  if (!allowed) {
     throw notFound();
   }
 }

@@ -1,31 +1,28 @@
+import { listRoutes } from '@learning/core/contract/lists';
 import { peopleRoutes } from '@learning/core/contract/people';
-import { fold } from '@learning/core/rules/search';
+import { eq } from 'drizzle-orm';
 import { handle } from '../../platform/http/endpoint';
-import { found } from '../../platform/refusals';
 import type { ServerModule } from '../../platform/ServerModule';
-import { memberColumns, toUser } from './members';
+import { readLists } from './lists';
+import { toUser } from './members';
+import { register, registrationForm } from './registration';
+import { findColleagues, isBelow, managesPeople } from './search';
 import { users } from './tables';
 
 export const peopleModule: ServerModule = {
   endpoints: [
-    handle(peopleRoutes.register, async ({ scope, caller: { identity }, body }) => {
-      const { issuer, subject, email } = identity;
-      const [user] = await scope.db
-        .insert(users)
-        .values({
-          ...body,
-          issuer,
-          subject,
-          email,
-          role: scope.settings.ADMIN_EMAILS.includes(email) ? 'admin' : 'learner',
-          searchText: fold(`${body.name} ${email}`),
-          registeredAt: scope.now,
-          createdAt: scope.now,
-        })
-        .onConflictDoUpdate({ target: [users.issuer, users.subject], set: { email } })
-        .returning(memberColumns);
-      return toUser(found(user));
-    }),
-    handle(peopleRoutes.me, ({ user }) => toUser(user)),
+    handle(peopleRoutes.registrationForm, ({ scope, caller }) =>
+      registrationForm(scope, caller.identity),
+    ),
+    handle(peopleRoutes.register, async ({ scope, caller, body }) =>
+      toUser(scope, await scope.transact(tx => register(tx, caller.identity, body))),
+    ),
+    handle(peopleRoutes.me, ({ scope, user }) => toUser(scope, user)),
+    handle(peopleRoutes.search, ({ scope, query }) => findColleagues(scope, query)),
+    handle(peopleRoutes.managers, ({ scope, query }) => findColleagues(scope, query, managesPeople)),
+    handle(peopleRoutes.team, ({ scope, user, query }) =>
+      findColleagues(scope, query, query.indirect ? isBelow(user.id) : eq(users.managerId, user.id)),
+    ),
+    handle(listRoutes.all, ({ scope }) => readLists(scope)),
   ],
 };

@@ -1,10 +1,13 @@
+import { LIST_KINDS } from '@learning/core/contract/lists';
 import { ROLES } from '@learning/core/contract/people';
+import { sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,
   boolean,
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -35,8 +38,10 @@ export const users = pgTable(
     wantsMail: boolean().notNull().default(true),
     pushTokens: text().array().notNull().default([]),
     deviceIds: text().array().notNull().default([]),
-    /** The folded name and email. */
+    /** The folded name and email, which is also the order of lists. See `searchColumns`. */
     searchText: text().notNull(),
+    searchWords: text().array().notNull().default([]),
+    imported: boolean().notNull().default(false),
     /** Null for an imported person who has not yet filled in the form. */
     registeredAt: instant(),
     createdAt: instant().notNull(),
@@ -45,5 +50,32 @@ export const users = pgTable(
     uniqueIndex().on(table.issuer, table.subject),
     index().on(table.managerId),
     ...standingConstraints(table),
+    index().on(table.department),
+    index().on(table.jobRole),
+    index().on(table.searchText, table.id),
+    index('users_managers')
+      .on(table.searchText, table.id)
+      .where(sql`${table.active} and ${table.role} <> 'learner'`),
+    // With a pending list, every search after an import would read through it until a vacuum.
+    index('users_words')
+      .using('gin', sql`array_to_tsvector(${table.searchWords})`)
+      .with({ fastupdate: 'off' }),
   ],
 );
+
+export type UserRow = typeof users.$inferSelect;
+
+export const listValues = pgTable(
+  'list_values',
+  {
+    kind: text({ enum: LIST_KINDS }).notNull(),
+    /** From `listKey`. */
+    key: text().notNull(),
+    name: text().notNull(),
+  },
+  table => [primaryKey({ columns: [table.kind, table.key] })],
+);
+
+export const closedLists = pgTable('closed_lists', {
+  kind: text({ enum: LIST_KINDS }).primaryKey(),
+});

@@ -64,6 +64,6 @@ export async function issueToken(scope: Scope, identity: Identity): Promise<Sign
     if (!caller) {
       throw forbidden('This account has been deactivated. Ask your training team.', 'deactivated');
     }
-    return { token, user: caller.user && toUser(caller.user) };
+    return { token, user: caller.user && toUser(tx, caller.user) };
   });
 }

@@ -1,0 +1,58 @@
+import { and, eq, or } from 'drizzle-orm';
+import type { Identity } from '../../platform/identity';
+import { conflict, forbidden } from '../../platform/refusals';
+import type { Scope } from '../../platform/scope';
+import { searchColumns } from './search';
+import { type UserRow, users } from './tables';
+
+interface Match {
+  /** The person whom this identity is, or may claim. */
+  person: UserRow | undefined;
+  /** Whether someone else has the identity's address. */
+  addressTaken: boolean;
+}
+
+/** Finds who an identity is, and refuses one that may not sign in. It writes nothing. */
+export async function matchIdentity(scope: Scope, identity: Identity): Promise<Match> {
+  const { issuer, subject, email, emailVerified } = identity;
+  const rows = await scope.db
+    .select()
+    .from(users)
+    .where(or(and(eq(users.issuer, issuer), eq(users.subject, subject)), eq(users.email, email)));
+  const own = rows.find(row => row.issuer === issuer && row.subject === subject);
+  const holder = rows.find(row => row !== own);
+
+  if (!own && holder?.issuer) {
+    throw conflict(
+      'email_taken',
+      `${email} already belongs to another company account here. Ask your training team.`,
+    );
+  }
+  if (!own && holder && !emailVerified) {
+    throw forbidden(
+      `Your company's sign-in did not confirm that ${email} is yours. Ask your training team.`,
+      'email_unverified',
+    );
+  }
+  const person = own ?? holder;
+  if (person?.active === false) {
+    throw forbidden('This account has been deactivated. Ask your training team.', 'deactivated');
+  }
+  return { person, addressTaken: !!own && !!holder };
+}
+
+/** Claims an imported person, or follows a changed address. Answers the person, if there is one. */
+export async function linkIdentity(tx: Scope, identity: Identity): Promise<UserRow | undefined> {
+  const { issuer, subject, email, emailVerified } = identity;
+  const { person, addressTaken } = await matchIdentity(tx, identity);
+  const moved = person?.email !== email && emailVerified && !addressTaken;
+  if (!person || (person.issuer && !moved)) {
+    return person;
+  }
+  const changes = { issuer, subject, email, ...searchColumns({ ...person, email }) };
+  await tx.db.update(users).set(changes).where(eq(users.id, person.id));
+  return { ...person, ...changes };
+}
+
+export const isFirstAdmin = ({ settings }: Scope, identity: Identity): boolean =>
+  identity.emailVerified && settings.ADMIN_EMAILS.includes(identity.email);
