@@ -1,0 +1,102 @@
+import type { Decided, RequestsQuery, Waiting } from '@learning/core/contract/approvals';
+import type { Page } from '@learning/core/contract/views';
+import { sql } from 'drizzle-orm';
+import * as z from 'zod';
+import { readCursor, toPage } from '../../platform/database/paging';
+import { likePatterns } from '../../platform/database/search';
+import { preparedSql } from '../../platform/database/statements';
+import { found } from '../../platform/refusals';
+import type { Scope } from '../../platform/scope';
+import { actingFor, inbox, principals, VIEWER } from './holding';
+import { logEntryJson, readLogEntry } from './log';
+import { named, readRequest, requestColumns, requestJoins } from './requestRows';
+
+type Viewer = { id: string };
+export type Sequenced<Row> = Row & { seq: number };
+
+const PATTERNS = sql`${sql.placeholder('patterns')}::text[]`;
+const COURSE = sql`${sql.placeholder('courseId')}::uuid`;
+export const AFTER = sql`${sql.placeholder('after')}::bigint`;
+export const LIMIT = sql`${sql.placeholder('limit')}::integer`;
+
+export const matchesFilters = sql`
+  (${COURSE} is null or r.course_id = ${COURSE})
+  and (cardinality(${PATTERNS}) = 0 or
+    (select search_text from users where id = r.user_id) || ' ' ||
+    (select search_text from courses where id = r.course_id) like all(${PATTERNS}))`;
+
+export const filterValues = (scope: Scope, query: RequestsQuery): Record<string, unknown> => ({
+  now: scope.now,
+  patterns: likePatterns(query.q),
+  courseId: query.courseId ?? null,
+  after: readCursor(query.cursor, z.int()) ?? Number.MIN_SAFE_INTEGER,
+  limit: query.limit + 1,
+});
+
+const selectWaiting = preparedSql<Sequenced<Waiting>>(sql`
+  with recursive ${principals}
+  select ${requestColumns}, r.seq, ${named('r.for_id')} as "onBehalfOf"
+  from (
+    select r.*, nullif(${actingFor}, ${VIEWER}) as for_id from (
+      select * from ${inbox} r where r.seq > ${AFTER} and ${matchesFilters}
+      order by r.seq limit ${LIMIT}) r
+  ) r ${requestJoins} order by r.seq`);
+
+export async function listWaiting(
+  scope: Scope,
+  viewer: Viewer,
+  query: RequestsQuery,
+): Promise<Page<Waiting>> {
+  const rows = await selectWaiting(scope, { ...filterValues(scope, query), viewerId: viewer.id });
+  return toPage(rows.map(readRequest), query.limit, row => row.seq);
+}
+
+const decisions = sql`(
+  select * from approval_log
+  where action in ('approved', 'rejected') and (by_id = ${VIEWER} or on_behalf_of_id = ${VIEWER}))`;
+
+const selectDecided = preparedSql<Sequenced<Decided>>(sql`
+  select ${requestColumns}, l.place as seq, ${logEntryJson} as decision
+  from (
+    select * from (select *, seq * ${sql.placeholder('direction')}::integer as place from ${decisions} d) l
+    where place > ${AFTER} and ((${COURSE} is null and cardinality(${PATTERNS}) = 0) or exists (
+      select from approval_requests r where r.id = l.enrollment_id and ${matchesFilters}))
+    order by place limit ${LIMIT}
+  ) l join approval_requests r on r.id = l.enrollment_id ${requestJoins} order by l.place`);
+
+export async function listDecided(
+  scope: Scope,
+  viewer: Viewer,
+  query: RequestsQuery & { newestFirst: boolean },
+): Promise<Page<Decided>> {
+  const rows = await selectDecided(scope, {
+    ...filterValues(scope, query),
+    viewerId: viewer.id,
+    direction: query.newestFirst ? -1 : 1,
+  });
+  const items = rows.map(row => ({ ...readRequest(row), decision: readLogEntry(row.decision) }));
+  return toPage(items, query.limit, row => row.seq);
+}
+
+/** How many requests the viewer can decide, as a subquery over the placeholders `viewerId` and `now`. */
+export const toApproveCount = sql`(with recursive ${principals} select count(*) from ${inbox} r)`;
+
+const selectCount = preparedSql<{ count: number }>(sql`select ${toApproveCount} as count`);
+
+export async function countToApprove(scope: Scope, viewer: Viewer): Promise<number> {
+  const [row] = await selectCount(scope, { viewerId: viewer.id, now: scope.now });
+  return found(row).count;
+}
+
+type Summary = Record<'pending' | 'approved' | 'rejected', number>;
+
+const selectSummary = preparedSql<Summary>(sql`
+  select ${toApproveCount} as pending,
+    count(*) filter (where action = 'approved') as approved,
+    count(*) filter (where action = 'rejected') as rejected
+  from ${decisions} d`);
+
+export async function summarize(scope: Scope, viewer: Viewer): Promise<Summary> {
+  const [row] = await selectSummary(scope, { viewerId: viewer.id, now: scope.now });
+  return found(row);
+}
