@@ -23,10 +23,13 @@ export const verdictInput = z
     reason: text(MAX_NOTE).nullish(),
   })
   // Invisible characters are not a reason.
-  .refine(({ decision, reason }) => decision !== 'reject' || /[^\s\p{C}\p{DI}]/u.test(reason ?? ''), {
-    path: ['reason'],
-    error: 'Give a reason to reject this nomination.',
-  });
+  .refine(
+    ({ decision, reason }) => decision !== 'reject' || /[^\s\p{C}\p{DI}]/u.test(reason ?? ''),
+    {
+      path: ['reason'],
+      error: 'Give a reason to reject this nomination.',
+    },
+  );
 export type Verdict = z.output<typeof verdictInput>;
 
 const requestsQuery = searchQuery.extend({ courseId: id.optional() });

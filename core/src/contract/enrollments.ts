@@ -88,7 +88,8 @@ export const enrollmentRoutes = {
   list: route({
     method: 'GET',
     path: '/enrollments',
-    summary: "The caller's courses, or those of someone they may see, each by its latest enrollment",
+    summary:
+      "The caller's courses, or those of someone they may see, each by its latest enrollment",
     access: 'member',
     query: searchQuery.extend({ bucket: z.enum(BUCKETS).optional(), userId: id.optional() }),
     response: pageView(myCourseView),

@@ -1,7 +1,10 @@
 import type { ServerModule } from '../platform/ServerModule';
 import type { Settings } from '../platform/settings';
+import { withdrawalModule } from './administration/withdrawal';
+import { approvalsModule } from './approvals/routes';
 import { calendarModule } from './calendar/routes';
 import { certificatesModule } from './certificates/routes';
+import { enrollmentsModule } from './enrollments/routes';
 import { filesModule } from './files/routes';
 import { homeModule } from './home/routes';
 import { importsModule } from './imports/previews';
@@ -18,6 +21,9 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   signInModule,
   ...(settings.demo ? [demoSignInModule] : []),
   peopleModule,
+  approvalsModule,
+  enrollmentsModule,
+  withdrawalModule,
   sessionsModule,
   calendarModule,
   importsModule({}),

@@ -127,7 +127,9 @@ export function staleStep(request: EnrollmentDetail, step: number): Refusal | nu
   if (request.step === step) {
     return null;
   }
-  const sinceRestart = request.log.slice(request.log.findLastIndex(e => e.action === 'restarted') + 1);
+  const sinceRestart = request.log.slice(
+    request.log.findLastIndex(e => e.action === 'restarted') + 1,
+  );
   const decisions = sinceRestart.filter(e => ['approved', 'rejected', 'waived'].includes(e.action));
   const closing = request.step === null ? decisions.at(-1) : undefined;
   const decision = decisions.find(entry => entry.step === step) ?? closing;

@@ -68,7 +68,12 @@ async function restart(tx: Scope, admin: Member, courseId: string, steps: Workfl
   await notify(tx, [
     ...holderNotices('approval_requested', restarted),
     ...restarted.map(request =>
-      learnerNotice(request, 'nomination_restarted', 'The approval steps changed', nowWith(request)),
+      learnerNotice(
+        request,
+        'nomination_restarted',
+        'The approval steps changed',
+        nowWith(request),
+      ),
     ),
   ]);
 }
@@ -89,7 +94,9 @@ async function waive(tx: Scope, admin: Member, { courseId, courseTitle }: Workfl
   const body = `“${courseTitle}” no longer needs approval. You can start it now.`;
   await notify(
     tx,
-    requests.map(request => learnerNotice(request, 'nomination_approved', 'You are enrolled', body)),
+    requests.map(request =>
+      learnerNotice(request, 'nomination_approved', 'You are enrolled', body),
+    ),
   );
   await closeRequests(
     tx,
@@ -118,7 +125,10 @@ export const saveWorkflow = (
       })
       .returning({ version: workflows.version });
     if (saved.length === 0) {
-      throw conflict('edited_meanwhile', 'Someone else changed these steps. Reopen them to see how.');
+      throw conflict(
+        'edited_meanwhile',
+        'Someone else changed these steps. Reopen them to see how.',
+      );
     }
     if (input.restartOpen) {
       await (before.requiresApproval

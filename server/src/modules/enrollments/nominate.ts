@@ -64,7 +64,10 @@ export async function placeNomination(
   const body = `“${title}” ${state}.${dueSentence(tx, dueAt)}`;
   return {
     enrollment: current,
-    notices: [...notices, learnerNotice(current, 'nominated', `${nominator.name} nominated you`, body)],
+    notices: [
+      ...notices,
+      learnerNotice(current, 'nominated', `${nominator.name} nominated you`, body),
+    ],
   };
 }
 

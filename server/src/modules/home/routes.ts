@@ -2,6 +2,7 @@ import { homeRoutes } from '@learning/core/contract/home';
 import { and, eq, not } from 'drizzle-orm';
 import { handle } from '../../platform/http/endpoint';
 import type { ServerModule } from '../../platform/ServerModule';
+import { countToApprove } from '../approvals/inbox';
 import { notifications } from '../notifications/tables';
 
 export const homeModule: ServerModule = {
@@ -11,7 +12,7 @@ export const homeModule: ServerModule = {
         notifications,
         and(eq(notifications.userId, user.id), not(notifications.read)),
       ),
-      toApprove: 0,
+      toApprove: await countToApprove(scope, user),
     })),
   ],
 };
