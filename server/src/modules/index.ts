@@ -6,6 +6,9 @@ import { calendarModule } from './calendar/routes';
 import { certificatesModule } from './certificates/routes';
 import { enrollmentsModule } from './enrollments/routes';
 import { filesModule } from './files/routes';
+import { courseAdministrationModule } from './administration/courses';
+import { catalogModule } from './catalog/routes';
+import { progressModule } from './progress/routes';
 import { homeModule } from './home/routes';
 import { importsModule } from './imports/previews';
 import { peopleModule } from './people/routes';
@@ -27,5 +30,8 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   sessionsModule,
   calendarModule,
   importsModule({}),
+  catalogModule,
+  progressModule,
+  courseAdministrationModule,
   homeModule,
 ];
