@@ -20,6 +20,7 @@ export const LINK_PATHS = {
   profile: 'profile',
   notifications: 'notifications',
   adminPeople: 'admin/people',
+  adminPerson: 'admin/person/:id',
   adminRequests: 'admin/requests',
   adminMarking: 'admin/marking',
   adminRedemptions: 'admin/redemptions',

@@ -5,6 +5,7 @@ import { screen } from '../screen';
 export const registrationScreen = screen({
   path: '',
   title: 'Set up your profile',
+  load: () => import('../../screens/people/RegistrationScreen'),
 });
 
 export const peopleScreens = {
@@ -24,7 +25,7 @@ export const peopleScreens = {
     console: { icon: 'account-group', hint: 'Roles, managers and departments' },
   }),
   AdminPerson: screen<{ id: string }>({
-    path: 'admin/person/:id',
+    path: LINK_PATHS.adminPerson,
     title: 'Person',
     access: 'admin',
   }),

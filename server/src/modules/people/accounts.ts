@@ -1,9 +1,17 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
 import type { Identity } from '../../platform/identity';
 import { conflict, forbidden } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
+import { lockDirectory } from './reportingLines';
 import { searchColumns } from './search';
 import { type UserRow, users } from './tables';
+
+/** An imported admin who has never registered cannot act, and so does not count. */
+export const usableAdmin = and(
+  eq(users.role, 'admin'),
+  eq(users.active, true),
+  isNotNull(users.registeredAt),
+);
 
 interface Match {
   /** The person whom this identity is, or may claim. */
@@ -43,6 +51,7 @@ export async function matchIdentity(scope: Scope, identity: Identity): Promise<M
 
 /** Claims an imported person, or follows a changed address. Answers the person, if there is one. */
 export async function linkIdentity(tx: Scope, identity: Identity): Promise<UserRow | undefined> {
+  await lockDirectory(tx);
   const { issuer, subject, email, emailVerified } = identity;
   const { person, addressTaken } = await matchIdentity(tx, identity);
   const moved = person?.email !== email && emailVerified && !addressTaken;
@@ -56,3 +65,18 @@ export async function linkIdentity(tx: Scope, identity: Identity): Promise<UserR
 
 export const isFirstAdmin = ({ settings }: Scope, identity: Identity): boolean =>
   identity.emailVerified && settings.ADMIN_EMAILS.includes(identity.email);
+
+/** The way in for a company whose first admin registered before their address could be verified. */
+export async function appointFirstAdmin(
+  tx: Scope,
+  identity: Identity,
+  person: UserRow,
+): Promise<void> {
+  if (
+    person.role !== 'admin' &&
+    isFirstAdmin(tx, identity) &&
+    (await tx.db.$count(users, usableAdmin)) === 0
+  ) {
+    await tx.db.update(users).set({ role: 'admin' }).where(eq(users.id, person.id));
+  }
+}

@@ -13,11 +13,14 @@ import { notify } from '../notifications/notify';
 import { isFirstAdmin, linkIdentity, matchIdentity } from './accounts';
 import { resolveListValue } from './lists';
 import { personColumns, toUser } from './members';
-import { assertMayReportTo, lockDirectory, newReportNotice } from './reportingLines';
+import { assertMayReportTo, newReportNotice } from './reportingLines';
 import { searchColumns } from './search';
 import { type UserRow, users } from './tables';
 
-export async function registrationForm(scope: Scope, identity: Identity): Promise<RegistrationForm> {
+export async function registrationForm(
+  scope: Scope,
+  identity: Identity,
+): Promise<RegistrationForm> {
   const { person } = await matchIdentity(scope, identity);
   const [manager = null] = person?.managerId
     ? await scope.db.select(personColumns).from(users).where(eq(users.id, person.managerId))
@@ -39,7 +42,6 @@ export async function register(
   identity: Identity,
   form: RegistrationInput,
 ): Promise<UserRow> {
-  await lockDirectory(tx);
   const known = await linkIdentity(tx, identity);
   if (known?.registeredAt) {
     return known;
@@ -66,7 +68,9 @@ export async function register(
     .returning();
   const user = found(saved);
 
-  await recordActivity(tx, [{ userId: user.id, type: 'registered', refId: user.id, title: user.name }]);
+  await recordActivity(tx, [
+    { userId: user.id, type: 'registered', refId: user.id, title: user.name },
+  ]);
   await notify(tx, user.managerId ? [newReportNotice(user.managerId, user)] : []);
   return user;
 }

@@ -2,6 +2,7 @@ import { signInRoutes } from '@learning/core/contract/signIn';
 import { eq, lte } from 'drizzle-orm';
 import { handle } from '../../platform/http/endpoint';
 import type { ServerModule } from '../../platform/ServerModule';
+import { endSignIns } from './devices';
 import { signIns, signInTrips } from './tables';
 import { issueToken } from './tokens';
 import { finishTrip, redeemCode, startTrip } from './trips';
@@ -16,11 +17,11 @@ export const signInModule: ServerModule = {
         await finishTrip(scope, new URL(request.url, scope.settings.PUBLIC_URL).searchParams),
       ),
     ),
-    handle(signInRoutes.createSession, async ({ scope, body }) =>
-      issueToken(scope, await redeemCode(scope, body.code, body.codeVerifier)),
+    handle(signInRoutes.createSession, async ({ scope, body: { code, codeVerifier, ...device } }) =>
+      issueToken(scope, await redeemCode(scope, code, codeVerifier), device),
     ),
     handle(signInRoutes.endSession, async ({ scope, caller }) => {
-      await scope.db.delete(signIns).where(eq(signIns.tokenHash, caller.tokenHash));
+      await endSignIns(scope, eq(signIns.tokenHash, caller.tokenHash));
       return { ok: true as const };
     }),
   ],
@@ -28,9 +29,9 @@ export const signInModule: ServerModule = {
     {
       name: 'forget-expired-sign-ins',
       schedule: '0 * * * *',
-      async run({ db, now }) {
-        await db.delete(signIns).where(lte(signIns.expiresAt, now));
-        await db.delete(signInTrips).where(lte(signInTrips.expiresAt, now));
+      async run(scope) {
+        await endSignIns(scope, lte(signIns.expiresAt, scope.now));
+        await scope.db.delete(signInTrips).where(lte(signInTrips.expiresAt, scope.now));
       },
     },
   ],

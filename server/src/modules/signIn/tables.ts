@@ -11,6 +11,8 @@ export const signIns = pgTable(
     email: text().notNull(),
     emailVerified: boolean().notNull(),
     name: text().notNull(),
+    deviceId: text(),
+    pushToken: text(),
     expiresAt: instant().notNull(),
   },
   table => [index().on(table.issuer, table.subject)],

@@ -1,14 +1,17 @@
 import { type SignIn, WORK_ACCOUNT_ONLY } from '@learning/core/contract/signIn';
+import { domainOf } from '@learning/core/rules/people';
 import { DAY, shift } from '@learning/core/rules/time';
 import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/statements';
 import type { Authenticate } from '../../platform/http/endpoint';
 import type { Identity } from '../../platform/identity';
-import { forbidden } from '../../platform/refusals';
+import { forbidden, found } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
 import { digest, newSecret } from '../../platform/secrets';
+import { appointFirstAdmin, linkIdentity } from '../people/accounts';
 import { memberColumns, toUser } from '../people/members';
 import { users } from '../people/tables';
+import { syncDevices } from './devices';
 import { signIns } from './tables';
 
 const findCaller = prepared(db =>
@@ -46,24 +49,29 @@ export const authenticate: Authenticate = async (scope, token) => {
   return caller?.user?.active === false ? undefined : caller;
 };
 
-export async function issueToken(scope: Scope, identity: Identity): Promise<SignIn> {
+export async function issueToken(
+  scope: Scope,
+  identity: Identity,
+  device: { deviceId?: string; pushToken?: string } = {},
+): Promise<SignIn> {
   const { ALLOWED_DOMAINS, SIGN_IN_DAYS } = scope.settings;
-  if (!ALLOWED_DOMAINS.includes(identity.email.slice(identity.email.lastIndexOf('@') + 1))) {
+  if (!ALLOWED_DOMAINS.includes(domainOf(identity.email))) {
     throw forbidden(WORK_ACCOUNT_ONLY, 'unknown_domain');
   }
   const token = newSecret();
   return scope.transact(async tx => {
-    await tx.db
-      .insert(signIns)
-      .values({
-        ...identity,
-        tokenHash: digest(token),
-        expiresAt: shift(tx.now, SIGN_IN_DAYS * DAY),
-      });
-    const caller = await authenticate(tx, token);
-    if (!caller) {
-      throw forbidden('This account has been deactivated. Ask your training team.', 'deactivated');
+    const person = await linkIdentity(tx, identity);
+    await tx.db.insert(signIns).values({
+      ...identity,
+      ...device,
+      tokenHash: digest(token),
+      expiresAt: shift(tx.now, SIGN_IN_DAYS * DAY),
+    });
+    if (!person?.registeredAt) {
+      return { token, user: null };
     }
-    return { token, user: caller.user && toUser(tx, caller.user) };
+    await appointFirstAdmin(tx, identity, person);
+    await syncDevices(tx, [person]);
+    return { token, user: toUser(tx, found((await authenticate(tx, token))?.user)) };
   });
 }
