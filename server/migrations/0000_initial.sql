@@ -470,6 +470,8 @@ CREATE TABLE "sign_ins" (
 	"email" text NOT NULL,
 	"email_verified" boolean NOT NULL,
 	"name" text NOT NULL,
+	"device_id" text,
+	"push_token" text,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

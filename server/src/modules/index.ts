@@ -2,6 +2,7 @@ import type { ServerModule } from '../platform/ServerModule';
 import type { Settings } from '../platform/settings';
 import { withdrawalModule } from './administration/withdrawal';
 import { approvalsModule } from './approvals/routes';
+import { peopleAdministrationModule } from './administration/people';
 import { calendarModule } from './calendar/routes';
 import { certificatesModule } from './certificates/routes';
 import { enrollmentsModule } from './enrollments/routes';
@@ -34,4 +35,5 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   progressModule,
   courseAdministrationModule,
   homeModule,
+  peopleAdministrationModule,
 ];
