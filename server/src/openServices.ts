@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { demoIdentity } from './modules/signIn/demoIdentity';
+import { oidcIdentity } from './modules/signIn/oidcIdentity';
 import { systemClock } from './platform/clock';
 import type { Database } from './platform/database/Database';
 import { openPostgres } from './platform/database/postgres';
@@ -25,6 +26,7 @@ function throwawayFolder(): string {
 }
 
 export async function openServices(settings: Settings, inMemory = false): Promise<Services> {
+  const identity = settings.demo ? demoIdentity : oidcIdentity(settings);
   const database = await openDatabase(settings, inMemory);
   await database.migrate();
   return {
@@ -33,6 +35,6 @@ export async function openServices(settings: Settings, inMemory = false): Promis
     database,
     linkKey: await sharedKey(database.db, 'links'),
     files: diskStore(inMemory ? throwawayFolder() : join(settings.DATA_DIR, 'files')),
-    identity: demoIdentity,
+    identity,
   };
 }

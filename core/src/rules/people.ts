@@ -1,3 +1,4 @@
+import type { ListKind } from '../contract/lists';
 import type { Role } from '../contract/people';
 import { fold } from './search';
 
@@ -10,6 +11,15 @@ export const singleSpaced = (text: string): string => text.trim().replace(/\s+/g
 
 /** Two spellings with one key are the same department, job role or tag. */
 export const listKey = (name: string): string => fold(singleSpaced(name));
+
+const LIST_NAMES: Record<ListKind, string> = {
+  departments: 'departments',
+  jobRoles: 'job roles',
+  kpiTags: 'KPI tags',
+};
+
+export const notInList = (kind: ListKind, name: string): string =>
+  `“${name}” is not in the list of ${LIST_NAMES[kind]}, which is closed.`;
 
 const UNSPACED_SCRIPT = /[\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 

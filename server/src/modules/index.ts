@@ -2,7 +2,9 @@ import type { ServerModule } from '../platform/ServerModule';
 import type { Settings } from '../platform/settings';
 import { withdrawalModule } from './administration/withdrawal';
 import { approvalsModule } from './approvals/routes';
+import { listAdministrationModule } from './administration/lists';
 import { peopleAdministrationModule } from './administration/people';
+import { commitPeople, peopleImportModule } from './administration/peopleImport';
 import { calendarModule } from './calendar/routes';
 import { certificatesModule } from './certificates/routes';
 import { enrollmentsModule } from './enrollments/routes';
@@ -30,10 +32,12 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   withdrawalModule,
   sessionsModule,
   calendarModule,
-  importsModule({}),
+  importsModule({ people: commitPeople }),
   catalogModule,
   progressModule,
   courseAdministrationModule,
   homeModule,
   peopleAdministrationModule,
+  peopleImportModule,
+  listAdministrationModule,
 ];

@@ -33,6 +33,10 @@ const environment = z.object({
 
   OIDC_ISSUER: z.url().optional(),
   OIDC_CLIENT_ID: z.string().optional(),
+  OIDC_SCOPES: z.string().default('openid email profile'),
+  OIDC_PROMPT: z.enum(['login', 'select_account']).optional(),
+  /** For a provider that never sends `email_verified`, and whose people cannot set their own address. */
+  OIDC_TRUST_EMAIL: z.stringbool().default(false),
   OIDC_CLIENT_SECRET: z.string().optional(),
 });
 

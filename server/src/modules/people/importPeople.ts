@@ -28,7 +28,9 @@ const selectEveryone = preparedSql<Known>(sql`
     person.registered_at is not null as registered
   from users person left join users manager on manager.id = person.manager_id`);
 
-async function readDirectory(scope: Scope): Promise<Directory & { people: Map<string, Known> }> {
+async function readDirectory(
+  scope: Scope,
+): Promise<Omit<Directory, 'people'> & { people: Map<string, Known> }> {
   return {
     people: new Map((await selectEveryone(scope)).map(person => [person.email, person])),
     lists: await readLists(scope),

@@ -1,18 +1,9 @@
 import type { ListKind, Lists } from '@learning/core/contract/lists';
-import { listKey, singleSpaced } from '@learning/core/rules/people';
+import { listKey, notInList, singleSpaced } from '@learning/core/rules/people';
 import { sql } from 'drizzle-orm';
 import { preparedSql } from '../../platform/database/statements';
 import { invalid } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
-
-const LIST_NAMES: Record<ListKind, string> = {
-  departments: 'departments',
-  jobRoles: 'job roles',
-  kpiTags: 'KPI tags',
-};
-
-export const notInList = (kind: ListKind, name: string): string =>
-  `“${name}” is not in the list of ${LIST_NAMES[kind]}, which is closed.`;
 
 const selectLists = preparedSql<{ kind: ListKind; names: string[] | null }>(sql`
   select kind, json_agg(name order by key) as names from list_values group by kind

@@ -1,5 +1,4 @@
 import {
-  MAX_NAME_LENGTH,
   REGISTRATION_FIELDS,
   type RegistrationForm,
   type RegistrationInput,
@@ -27,7 +26,7 @@ export async function registrationForm(
     : [];
   return {
     email: identity.email,
-    name: person?.name ?? identity.name.slice(0, MAX_NAME_LENGTH),
+    name: person?.name ?? identity.name,
     department: person?.department ?? '',
     jobRole: person?.jobRole ?? '',
     manager,

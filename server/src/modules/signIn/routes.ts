@@ -10,11 +10,15 @@ import { finishTrip, redeemCode, startTrip } from './trips';
 export const signInModule: ServerModule = {
   endpoints: [
     handle(signInRoutes.start, async ({ scope, query: { state, ...app }, reply }) =>
-      reply.redirect(await startTrip(scope, { ...app, appState: state })),
+      reply.redirect(await startTrip(scope, { ...app, appState: state }, reply.log)),
     ),
     handle(signInRoutes.callback, async ({ scope, request, reply }) =>
       reply.redirect(
-        await finishTrip(scope, new URL(request.url, scope.settings.PUBLIC_URL).searchParams),
+        await finishTrip(
+          scope,
+          new URL(request.url, scope.settings.PUBLIC_URL).searchParams,
+          reply.log,
+        ),
       ),
     ),
     handle(signInRoutes.createSession, async ({ scope, body: { code, codeVerifier, ...device } }) =>
