@@ -8,6 +8,11 @@ import { commitPeople, peopleImportModule } from './administration/peopleImport'
 import { calendarModule } from './calendar/routes';
 import { certificatesModule } from './certificates/routes';
 import { enrollmentsModule } from './enrollments/routes';
+import { blogModule } from './community/blog';
+import { documentsModule } from './community/documents';
+import { forumModule } from './community/forum';
+import { surveysModule } from './community/surveys';
+import { imagesModule } from './files/images';
 import { filesModule } from './files/routes';
 import { courseAdministrationModule } from './administration/courses';
 import { catalogModule } from './catalog/routes';
@@ -16,6 +21,7 @@ import { homeModule } from './home/routes';
 import { importsModule } from './imports/previews';
 import { peopleModule } from './people/routes';
 import { sessionsModule } from './sessions/routes';
+import { recognitionModule } from './recognition/routes';
 import { demoSignInModule } from './signIn/demoRoutes';
 import { signInModule } from './signIn/routes';
 import { systemModule } from './system/routes';
@@ -23,6 +29,12 @@ import { systemModule } from './system/routes';
 export const modulesFor = (settings: Settings): ServerModule[] => [
   systemModule,
   filesModule,
+  imagesModule,
+  recognitionModule,
+  forumModule,
+  surveysModule,
+  documentsModule,
+  blogModule,
   certificatesModule,
   signInModule,
   ...(settings.demo ? [demoSignInModule] : []),

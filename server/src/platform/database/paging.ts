@@ -1,5 +1,6 @@
+import type { PageQuery } from '@learning/core/contract/fields';
 import type { Page } from '@learning/core/contract/views';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { invalid } from '../refusals';
 
 /** Makes a page of rows that were fetched with `limit + 1`. `keyOf` is where the next one resumes. */
@@ -25,4 +26,13 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   } catch {
     throw invalid('cursor', 'This cursor is not one of ours. Start from the first page.');
   }
+}
+
+/** A page of a list in falling `seq` order. `find` fetches up to `limit` rows below `before`. */
+export async function newestFirst<Row extends { seq: number }>(
+  { cursor, limit }: PageQuery,
+  find: (range: { before: number; limit: number }) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  return toPage(await find({ before, limit: limit + 1 }), limit, row => row.seq);
 }
