@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { SyncBanner } from '../components/SyncBanner';
 import { pushChannel } from '../device/pushChannel';
 import { useOnline, useUser } from '../hooks/useSession';
 import { useMeQuery } from '../services/ShellService';
@@ -12,5 +13,5 @@ export function AppWide(): ReactNode {
   useMeQuery();
   useEffect(() => (online ? preloadScreens(role) : undefined), [role, online]);
   useEffect(() => pushChannel.onOpen(message => openLink(message.link)), []);
-  return null;
+  return <SyncBanner />;
 }

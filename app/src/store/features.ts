@@ -1,3 +1,5 @@
 // Modules that `listen` to the app's events, and so must load at start rather than with a screen.
 import './offlineCache';
 import './refresh';
+import './learning';
+import './queue';

@@ -6,9 +6,10 @@ import {
 } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { connectivitySlice } from './connectivitySlice';
+import { queueSlice } from './queueSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
 
-const combined = combineSlices(api, sessionSlice, connectivitySlice);
+const combined = combineSlices(api, sessionSlice, connectivitySlice, queueSlice);
 
 export type RootState = ReturnType<typeof combined>;
 export type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;

@@ -4,6 +4,7 @@ import { moduleRoutes } from '@learning/core/contract/modules';
 import { eq } from 'drizzle-orm';
 import { handle } from '../../platform/http/endpoint';
 import type { ServerModule } from '../../platform/ServerModule';
+import { workflows } from '../approvals/tables';
 import { assessments } from '../assessments/tables';
 import { copyCourse } from '../catalog/editCourse';
 import { addModule, removeModule } from '../catalog/editModules';
@@ -39,6 +40,13 @@ export const courseAdministrationModule: ServerModule = {
           await tx.db
             .insert(assessments)
             .values({ ...assessment, id: randomUUID(), courseId: copy.id, version: 1 });
+        }
+        const [workflow] = await tx.db
+          .select()
+          .from(workflows)
+          .where(eq(workflows.courseId, params.id));
+        if (workflow) {
+          await tx.db.insert(workflows).values({ ...workflow, courseId: copy.id, version: 1 });
         }
         return copy;
       }),

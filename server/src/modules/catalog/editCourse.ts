@@ -5,6 +5,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import { queryRows } from '../../platform/database/statements';
 import { conflict, found, invalid, Refusal } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
+import { resolveListValues } from '../people/lists';
 import { searchColumns } from './search';
 import { type CourseRow, courses, modules } from './tables';
 
@@ -74,8 +75,10 @@ async function tidy<Fields extends CourseChanges>(
   return {
     ...fields,
     ...(prerequisiteIds && { prerequisiteIds }),
-    ...(kpiTags && { kpiTags: [...new Set(kpiTags)] }),
-    ...(targetRoles && { targetRoles: [...new Set(targetRoles)] }),
+    ...(kpiTags && { kpiTags: await resolveListValues(tx, 'kpiTags', kpiTags, 'kpiTags') }),
+    ...(targetRoles && {
+      targetRoles: await resolveListValues(tx, 'jobRoles', targetRoles, 'targetRoles'),
+    }),
   };
 }
 

@@ -1,0 +1,31 @@
+import { courseRoutes } from '@learning/core/contract/courses';
+import { moduleRoutes } from '@learning/core/contract/modules';
+import { progressRoutes } from '@learning/core/contract/progress';
+import { reviewRoutes } from '@learning/core/contract/reviews';
+import { addEndpoints } from './endpoints';
+
+export const courseApi = addEndpoints(({ query, paged, mutation }) => ({
+  catalog: paged(courseRoutes.list, { provides: ['Course'], offline: true }),
+  /** Searches are many and seldom repeated, so they take no room on the device. */
+  courseSearch: paged(courseRoutes.list, { provides: ['Course'] }),
+  course: query(courseRoutes.get, {
+    provides: ({ params }) => [{ type: 'Course', id: params.id }, 'Enrollment', 'Assessment'],
+    offline: true,
+  }),
+  underWay: query(progressRoutes.underWay, { provides: ['Enrollment'] }),
+  lesson: query(moduleRoutes.get),
+  reviews: paged(reviewRoutes.list, { provides: ['Review'] }),
+  saveReview: mutation(reviewRoutes.save, { invalidates: ['Review', 'Course'] }),
+  hideReview: mutation(reviewRoutes.hide, { invalidates: ['Review', 'Course'] }),
+}));
+
+export const {
+  useCatalogInfiniteQuery,
+  useCourseSearchInfiniteQuery,
+  useCourseQuery,
+  useUnderWayQuery,
+  useLessonQuery,
+  useReviewsInfiniteQuery,
+  useSaveReviewMutation,
+  useHideReviewMutation,
+} = courseApi;
