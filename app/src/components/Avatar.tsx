@@ -1,11 +1,15 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { cn } from '../config/classNames';
 import type { Tone } from '../config/theme';
+import { apiUrl } from '../services/client';
 import { Text } from './Text';
 
 interface Props {
   name: string;
+  /** A photo, drawn over the initials so that they show until it loads, or if it never does. */
+  url?: string | null;
   size?: number;
   tone?: Tone;
   className?: string;
@@ -21,11 +25,11 @@ function initials(name: string): string {
   return `${first}${gap}${others.at(-1) ?? ''}`.toUpperCase();
 }
 
-export function Avatar({ name, size = 40, tone = 'brand', className }: Props): ReactElement {
+export function Avatar({ name, url, size = 40, tone = 'brand', className }: Props): ReactElement {
   return (
     <View
       aria-hidden
-      className={cn(`items-center justify-center rounded-full bg-${tone}-tint`, className)}
+      className={cn(`items-center justify-center overflow-hidden rounded-full bg-${tone}-tint`, className)}
       style={{ width: size, height: size }}
     >
       <Text
@@ -36,6 +40,7 @@ export function Avatar({ name, size = 40, tone = 'brand', className }: Props): R
       >
         {initials(name)}
       </Text>
+      {!!url && <Image source={apiUrl(url)} alt="" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

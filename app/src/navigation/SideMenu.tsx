@@ -73,7 +73,7 @@ export function SideMenu({ state, navigation }: DrawerContentComponentProps): Re
             onPress={() => choose('Profile')}
             className="flex-1 flex-row items-center gap-3 rounded-xl"
           >
-            <Avatar name={user.name} size={54} className="bg-white" />
+            <Avatar name={user.name} url={user.avatarUrl} size={54} className="bg-white" />
             <View className="flex-1">
               <Text variant="title" tone="white" numberOfLines={2}>
                 {user.name}

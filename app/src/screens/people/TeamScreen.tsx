@@ -62,7 +62,7 @@ export default function TeamScreen(): ReactElement {
 
   return (
     <Screen
-      title="My team"
+      title="Team members"
       scroll={false}
       below={<SearchField label="Search your team" value={q} onChange={setQ} />}
       tabs={<Tabs tabs={TABS} value={tab} onChange={setTab} />}
