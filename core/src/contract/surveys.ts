@@ -6,19 +6,24 @@ import { idView, instantView, pageView, personView } from './views';
 
 export const SURVEY_LIMITS = { questions: 30, options: 12, answer: 2000 };
 
-const questionInput = z
-  .object({
-    type: z.enum(SURVEY_QUESTION_TYPES, 'Choose a kind of question.').default('single'),
-    text: requiredText(500, 'Enter the question.'),
-    options: z
-      .array(requiredText(200, 'Enter this option, or remove it.'))
-      .max(SURVEY_LIMITS.options, `Give at most ${SURVEY_LIMITS.options} options.`)
-      .default([]),
-  })
-  .refine(question => question.type === 'short' || question.options.length >= 2, {
-    path: ['options'],
-    error: 'Give at least two options.',
-  });
+const questionText = requiredText(500, 'Enter the question.');
+const TOO_FEW_OPTIONS = 'Give at least two options.';
+
+const questionInput = z.discriminatedUnion(
+  'type',
+  [
+    z.object({
+      type: z.enum(['single', 'multi']),
+      text: questionText,
+      options: z
+        .array(requiredText(200, 'Enter this option.'), TOO_FEW_OPTIONS)
+        .min(2, TOO_FEW_OPTIONS)
+        .max(SURVEY_LIMITS.options, `Give at most ${SURVEY_LIMITS.options} options.`),
+    }),
+    z.object({ type: z.literal('short'), text: questionText }),
+  ],
+  'Choose single, multi or short.',
+);
 
 export const surveyInput = z.object({
   title: requiredText(200, 'Enter a title.'),

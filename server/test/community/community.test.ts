@@ -112,7 +112,7 @@ describe('surveys', () => {
       title: 'Winter training',
       closesAt: shift(clock.now(), DAY),
       questions: [
-        { text: 'Pace?', options: ['Slow', 'Right'] },
+        { type: 'single', text: 'Pace?', options: ['Slow', 'Right'] },
         { type: 'multi', text: 'Days?', options: ['Mon', 'Tue', 'Wed'] },
         { type: 'short', text: 'Anything else?' },
       ],

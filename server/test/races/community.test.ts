@@ -63,7 +63,7 @@ test('simultaneous survey responses count each person once', async () => {
   const { id, questions } = await admin.post('/surveys', {
     title: 'Pace',
     closesAt: shift(company.clock.now(), DAY),
-    questions: [{ text: 'Pace?', options: ['Slow', 'Right'] }],
+    questions: [{ type: 'single', text: 'Pace?', options: ['Slow', 'Right'] }],
   });
   const answers = { [questions[0].id]: [1] };
   await atOnce(20, index => people[index % 5].tries.post(`/surveys/${id}/responses`, { answers }));

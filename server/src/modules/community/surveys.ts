@@ -67,8 +67,8 @@ const identify = (
   given: SurveyInput['questions'],
   before: SurveyQuestion[] = [],
 ): SurveyQuestion[] =>
-  given.map(({ type, text, options }, index) => {
-    const question = { type, text, options: type === 'short' ? [] : options };
+  given.map((input, index) => {
+    const question = { ...input, options: input.type === 'short' ? [] : input.options };
     const old = before[index];
     return old && isDeepStrictEqual(old, { ...question, id: old.id })
       ? old

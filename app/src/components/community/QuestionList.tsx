@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useDates } from '../../hooks/useTime';
+import { useAppNavigation } from '../../navigation/screens';
+import { useForumQuestionsInfiniteQuery } from '../../services/CommunityService';
+import { counted } from '../../services/words';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { Fact } from '../Fact';
+import { PagedList } from '../PagedList';
+import { TeaserCard } from './TeaserCard';
+
+export function QuestionList(): ReactElement {
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  return (
+    <PagedList
+      query={useForumQuestionsInfiniteQuery()}
+      header={
+        <Button label="Ask a question" icon="plus" onPress={() => navigation.navigate('PostEditor')} />
+      }
+      empty={<EmptyState icon="forum" title="No questions yet" hint="Ask your colleagues anything about work." />}
+      renderItem={post => (
+        <TeaserCard
+          title={post.title ?? ''}
+          body={post.body}
+          onPress={() => navigation.navigate('Post', { id: post.id })}
+        >
+          <Fact icon="account">{post.author.name}</Fact>
+          <Fact icon="clock-outline">{dates.date(post.createdAt)}</Fact>
+          <Fact icon="comment-text-outline">{counted(post.replyCount, 'reply', 'replies')}</Fact>
+        </TeaserCard>
+      )}
+    />
+  );
+}
