@@ -13,7 +13,10 @@ interface Props<Values extends FieldValues, Output> {
   children?: ReactNode;
 }
 
-function Submit<Values extends FieldValues, Output>({ form, submitLabel }: Props<Values, Output>): ReactElement {
+function Submit<Values extends FieldValues, Output>({
+  form,
+  submitLabel,
+}: Props<Values, Output>): ReactElement {
   return (
     <>
       <FormError control={form.control} />

@@ -20,6 +20,7 @@ import { progressModule } from './progress/routes';
 import { homeModule } from './home/routes';
 import { importsModule } from './imports/previews';
 import { peopleModule } from './people/routes';
+import { reportsModule } from './reports/routes';
 import { sessionsModule } from './sessions/routes';
 import { recognitionModule } from './recognition/routes';
 import { demoSignInModule } from './signIn/demoRoutes';
@@ -35,6 +36,7 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   surveysModule,
   documentsModule,
   blogModule,
+  reportsModule,
   certificatesModule,
   signInModule,
   ...(settings.demo ? [demoSignInModule] : []),

@@ -24,9 +24,10 @@ interface Props {
 }
 
 export function BadgeList({ rowOf }: Props): ReactElement {
+  const query = useBadgesInfiniteQuery();
   return (
     <PagedList
-      query={useBadgesInfiniteQuery()}
+      query={query}
       empty={<EmptyState icon="medal" title="No badges yet" />}
       renderItem={badge => (
         <Card className="py-3">

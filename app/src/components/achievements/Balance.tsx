@@ -5,7 +5,11 @@ import { Wrap } from '../Wrap';
 export function Balance({ points }: { points: number | undefined }): ReactElement {
   return (
     <Wrap>
-      <StatCard icon="star-circle" value={points?.toLocaleString('en') ?? '–'} label="Points to spend" />
+      <StatCard
+        icon="star-circle"
+        value={points?.toLocaleString('en') ?? '–'}
+        label="Points to spend"
+      />
     </Wrap>
   );
 }

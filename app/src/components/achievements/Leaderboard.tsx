@@ -29,7 +29,9 @@ function StandingCard({ standing }: { standing: Standing }): ReactElement {
   const { userId, name, department, points, rank } = standing;
   const mine = userId === useUser().id;
   return (
-    <Card className={cn('border border-transparent px-3 py-2.5', mine && 'border-brand bg-brand-tint')}>
+    <Card
+      className={cn('border border-transparent px-3 py-2.5', mine && 'border-brand bg-brand-tint')}
+    >
       <Row
         leading={
           <View className="flex-row items-center gap-2">
@@ -63,22 +65,43 @@ export function Leaderboard(): ReactElement {
           <Wrap className="gap-x-5 gap-y-0">
             <Wrap>
               {SCOPES.map(([scope, label]) => (
-                <Chip key={scope} label={label} selected={board.scope === scope} onPress={() => setBoard({ ...board, scope })} />
+                <Chip
+                  key={scope}
+                  label={label}
+                  selected={board.scope === scope}
+                  onPress={() => setBoard({ ...board, scope })}
+                />
               ))}
             </Wrap>
             <Wrap>
               {WINDOWS.map(([window, label]) => (
-                <Chip key={window} label={label} selected={board.window === window} onPress={() => setBoard({ ...board, window })} />
+                <Chip
+                  key={window}
+                  label={label}
+                  selected={board.window === window}
+                  onPress={() => setBoard({ ...board, window })}
+                />
               ))}
             </Wrap>
           </Wrap>
           <Wrap>
             <StatCard icon="podium" value={me?.rank.toLocaleString('en') ?? '–'} label="My rank" />
-            <StatCard icon="star-circle" tone="pending" value={me?.points.toLocaleString('en') ?? '–'} label="Points earned" />
+            <StatCard
+              icon="star-circle"
+              tone="pending"
+              value={me?.points.toLocaleString('en') ?? '–'}
+              label="Points earned"
+            />
           </Wrap>
         </>
       }
-      empty={<EmptyState icon="podium" title="Nobody has points yet" hint="Finish a module to take first place." />}
+      empty={
+        <EmptyState
+          icon="podium"
+          title="Nobody has points yet"
+          hint="Finish a module to take first place."
+        />
+      }
       renderItem={standing => <StandingCard standing={standing} />}
     />
   );

@@ -31,7 +31,13 @@ export function PointsHistory(): ReactElement {
       query={query}
       keyOf={keyOf}
       header={<Balance points={query.currentData?.pages[0]?.balance} />}
-      empty={<EmptyState icon="star-circle" title="No points yet" hint="Finish a module, answer a survey or help in the forum." />}
+      empty={
+        <EmptyState
+          icon="star-circle"
+          title="No points yet"
+          hint="Finish a module, answer a survey or help in the forum."
+        />
+      }
       renderItem={({ reason, title, amount, at, status }) => (
         <Card className="py-3">
           <Row

@@ -32,7 +32,13 @@ export function RewardCatalog(): ReactElement {
       <PagedList
         query={query}
         header={<Balance points={query.currentData?.pages[0]?.balance} />}
-        empty={<EmptyState icon="gift" title="No rewards yet" hint="Your points keep until the training team adds some." />}
+        empty={
+          <EmptyState
+            icon="gift"
+            title="No rewards yet"
+            hint="Your points keep until the training team adds some."
+          />
+        }
         renderItem={reward => (
           <Card className="py-3">
             <Row

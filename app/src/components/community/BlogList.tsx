@@ -8,10 +8,17 @@ import { TeaserCard } from './TeaserCard';
 
 export function BlogList({ onOpen }: { onOpen: (id: string) => void }): ReactElement {
   const dates = useDates();
+  const query = useBlogPostsInfiniteQuery();
   return (
     <PagedList
-      query={useBlogPostsInfiniteQuery()}
-      empty={<EmptyState icon="post" title="No posts yet" hint="News from the training team appears here." />}
+      query={query}
+      empty={
+        <EmptyState
+          icon="post"
+          title="No posts yet"
+          hint="News from the training team appears here."
+        />
+      }
       renderItem={post => (
         <TeaserCard title={post.title} body={post.body} onPress={() => onOpen(post.id)}>
           <Fact icon="account">{post.author.name}</Fact>

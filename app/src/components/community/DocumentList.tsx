@@ -6,7 +6,10 @@ import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useSession';
 import { useDates } from '../../hooks/useTime';
 import { useAppNavigation } from '../../navigation/screens';
-import { useDocumentsInfiniteQuery, useUploadDocumentMutation } from '../../services/CommunityService';
+import {
+  useDocumentsInfiniteQuery,
+  useUploadDocumentMutation,
+} from '../../services/CommunityService';
 import { formatBytes } from '../../services/files';
 import { counted } from '../../services/words';
 import { Button } from '../Button';
@@ -76,9 +79,10 @@ function UploadButton(): ReactElement {
 }
 
 export function DocumentList(): ReactElement {
+  const query = useDocumentsInfiniteQuery();
   return (
     <PagedList
-      query={useDocumentsInfiniteQuery()}
+      query={query}
       header={<UploadButton />}
       empty={
         <EmptyState

@@ -12,13 +12,24 @@ import { TeaserCard } from './TeaserCard';
 export function QuestionList(): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
+  const query = useForumQuestionsInfiniteQuery();
   return (
     <PagedList
-      query={useForumQuestionsInfiniteQuery()}
+      query={query}
       header={
-        <Button label="Ask a question" icon="plus" onPress={() => navigation.navigate('PostEditor')} />
+        <Button
+          label="Ask a question"
+          icon="plus"
+          onPress={() => navigation.navigate('PostEditor')}
+        />
       }
-      empty={<EmptyState icon="forum" title="No questions yet" hint="Ask your colleagues anything about work." />}
+      empty={
+        <EmptyState
+          icon="forum"
+          title="No questions yet"
+          hint="Ask your colleagues anything about work."
+        />
+      }
       renderItem={post => (
         <TeaserCard
           title={post.title ?? ''}

@@ -16,10 +16,17 @@ interface Props {
 export function SurveyList({ onOpen, pillOf }: Props): ReactElement {
   const dates = useDates();
   const now = useNow();
+  const query = useSurveysInfiniteQuery();
   return (
     <PagedList
-      query={useSurveysInfiniteQuery()}
-      empty={<EmptyState icon="poll" title="No surveys yet" hint="New surveys appear here and on the calendar." />}
+      query={query}
+      empty={
+        <EmptyState
+          icon="poll"
+          title="No surveys yet"
+          hint="New surveys appear here and on the calendar."
+        />
+      }
       renderItem={survey => {
         const open = isSurveyOpen(survey, now);
         return (

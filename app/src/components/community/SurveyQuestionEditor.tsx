@@ -38,10 +38,18 @@ export function SurveyQuestionEditor({ form, index, onRemove }: Props): ReactEle
     <Card className="gap-4">
       <Section
         title={title}
-        action={onRemove && { label: 'Remove', accessibilityLabel: `Remove ${title}`, onPress: onRemove }}
+        action={
+          onRemove && { label: 'Remove', accessibilityLabel: `Remove ${title}`, onPress: onRemove }
+        }
       />
       <FormTextField control={control} name={`${path}.text`} label={title} hideLabel lines={2} />
-      <FormRadioField control={control} name={`${path}.type`} label="Answer" options={KINDS} inline />
+      <FormRadioField
+        control={control}
+        name={`${path}.type`}
+        label="Answer"
+        options={KINDS}
+        inline
+      />
       {type !== 'short' && (
         <>
           {options.map((_, position) => (
@@ -63,7 +71,13 @@ export function SurveyQuestionEditor({ form, index, onRemove }: Props): ReactEle
             </View>
           ))}
           {options.length < SURVEY_LIMITS.options && (
-            <Button label="Add option" icon="plus" variant="soft" compact onPress={() => setOptions([...options, ''])} />
+            <Button
+              label="Add option"
+              icon="plus"
+              variant="soft"
+              compact
+              onPress={() => setOptions([...options, ''])}
+            />
           )}
         </>
       )}

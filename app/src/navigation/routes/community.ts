@@ -45,6 +45,14 @@ export const communityScreens = {
   Reports: screen<{ userId?: string } | undefined>({
     path: 'reports',
     title: 'Reports',
+    onDemand: true,
+    load: () => import('../../screens/reports/ReportsScreen'),
+  }),
+  CourseReport: screen<{ courseId: string; userId?: string }>({
+    path: 'reports/course/:courseId',
+    title: 'Course report',
+    onDemand: true,
+    load: () => import('../../screens/reports/CourseReportScreen'),
   }),
   AdminSurveys: screen({
     path: 'admin/surveys',

@@ -34,7 +34,11 @@ function MyBadges(): ReactElement {
 export default function AchievementsScreen(): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('badges');
   return (
-    <Screen title="Achievements" scroll={false} tabs={<Tabs tabs={TABS} value={tab} onChange={setTab} />}>
+    <Screen
+      title="Achievements"
+      scroll={false}
+      tabs={<Tabs tabs={TABS} value={tab} onChange={setTab} />}
+    >
       {tab === 'badges' && <MyBadges />}
       {tab === 'points' && <PointsHistory />}
       {tab === 'leaderboard' && <Leaderboard />}

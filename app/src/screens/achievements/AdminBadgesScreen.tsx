@@ -26,10 +26,20 @@ function BadgeSheet({ badge, onClose }: { badge?: Badge; onClose: () => void }):
   });
   const { control } = form;
   return (
-    <FormSheet form={form} title={badge ? 'Edit badge' : 'New badge'} submitLabel="Save" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={badge ? 'Edit badge' : 'New badge'}
+      submitLabel="Save"
+      onClose={onClose}
+    >
       <FormTextField control={control} name="name" label="Name" />
       <FormRadioField control={control} name="rule" label="Earned by" options={RULES} />
-      <FormPhotoField control={control} name="iconId" label="Icon (optional)" savedUrl={badge?.iconUrl} />
+      <FormPhotoField
+        control={control}
+        name="iconId"
+        label="Icon (optional)"
+        savedUrl={badge?.iconUrl}
+      />
     </FormSheet>
   );
 }
@@ -37,7 +47,11 @@ function BadgeSheet({ badge, onClose }: { badge?: Badge; onClose: () => void }):
 export default function AdminBadgesScreen(): ReactElement {
   const [editing, setEditing] = useState<{ badge?: Badge }>();
   return (
-    <Screen title="Badges" scroll={false} action={<IconButton icon="plus" label="New badge" onPress={() => setEditing({})} />}>
+    <Screen
+      title="Badges"
+      scroll={false}
+      action={<IconButton icon="plus" label="New badge" onPress={() => setEditing({})} />}
+    >
       <BadgeList rowOf={badge => ({ tone: 'pending', onPress: () => setEditing({ badge }) })} />
       {editing && <BadgeSheet {...editing} onClose={() => setEditing(undefined)} />}
     </Screen>

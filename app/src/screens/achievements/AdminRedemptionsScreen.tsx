@@ -13,7 +13,10 @@ import { Tabs } from '../../components/Tabs';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useDates } from '../../hooks/useTime';
-import { useCloseRedemptionMutation, useRedemptionsInfiniteQuery } from '../../services/RecognitionService';
+import {
+  useCloseRedemptionMutation,
+  useRedemptionsInfiniteQuery,
+} from '../../services/RecognitionService';
 import { counted } from '../../services/words';
 
 const TABS = [
@@ -37,12 +40,24 @@ function RedemptionCard({ redemption }: { redemption: NamedRedemption }): ReactE
       <Byline person={person} at={requestedAt} />
       <Inset>
         <Text variant="strong">{rewardName}</Text>
-        <Text variant="caption">{closedAt ? `${cost} · ${status} ${dates.date(closedAt)}` : cost}</Text>
+        <Text variant="caption">
+          {closedAt ? `${cost} · ${status} ${dates.date(closedAt)}` : cost}
+        </Text>
       </Inset>
       {status === 'requested' && (
         <ButtonRow>
-          <Button label="Cancel" icon="close-circle" variant="softDanger" onPress={() => setCancelling(true)} />
-          <Button label="Fulfil" icon="check-circle" variant="success" onPress={() => closeAs('fulfilled')} />
+          <Button
+            label="Cancel"
+            icon="close-circle"
+            variant="softDanger"
+            onPress={() => setCancelling(true)}
+          />
+          <Button
+            label="Fulfil"
+            icon="check-circle"
+            variant="success"
+            onPress={() => closeAs('fulfilled')}
+          />
         </ButtonRow>
       )}
       <ConfirmSheet
@@ -61,11 +76,22 @@ function RedemptionCard({ redemption }: { redemption: NamedRedemption }): ReactE
 
 export default function AdminRedemptionsScreen(): ReactElement {
   const [status, setStatus] = useState<RedemptionStatus>('requested');
+  const query = useRedemptionsInfiniteQuery({ query: { status } });
   return (
-    <Screen title="Redemptions" scroll={false} tabs={<Tabs tabs={TABS} value={status} onChange={setStatus} />}>
+    <Screen
+      title="Redemptions"
+      scroll={false}
+      tabs={<Tabs tabs={TABS} value={status} onChange={setStatus} />}
+    >
       <PagedList
-        query={useRedemptionsInfiniteQuery({ query: { status } })}
-        empty={<EmptyState icon="package-variant-closed" title={`Nothing ${status}`} hint="You are notified when someone redeems a reward." />}
+        query={query}
+        empty={
+          <EmptyState
+            icon="package-variant-closed"
+            title={`Nothing ${status}`}
+            hint="You are notified when someone redeems a reward."
+          />
+        }
         renderItem={redemption => <RedemptionCard redemption={redemption} />}
       />
     </Screen>

@@ -11,7 +11,11 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useCreateRewardMutation, useRewardsInfiniteQuery, useUpdateRewardMutation } from '../../services/RecognitionService';
+import {
+  useCreateRewardMutation,
+  useRewardsInfiniteQuery,
+  useUpdateRewardMutation,
+} from '../../services/RecognitionService';
 
 function RewardSheet({ reward, onClose }: { reward?: Reward; onClose: () => void }): ReactElement {
   const [create] = useCreateRewardMutation();
@@ -21,14 +25,21 @@ function RewardSheet({ reward, onClose }: { reward?: Reward; onClose: () => void
     onSubmit: async body => {
       // An untouched stock is left out, so that saving does not bring back items redeemed meanwhile.
       const changes = { ...body, stock: body.stock === reward?.stock ? undefined : body.stock };
-      await (reward ? update({ params: { id: reward.id }, body: changes }) : create({ body })).unwrap();
+      await (
+        reward ? update({ params: { id: reward.id }, body: changes }) : create({ body })
+      ).unwrap();
       showToast('Reward saved');
       onClose();
     },
   });
   const { control } = form;
   return (
-    <FormSheet form={form} title={reward ? 'Edit reward' : 'New reward'} submitLabel="Save" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={reward ? 'Edit reward' : 'New reward'}
+      submitLabel="Save"
+      onClose={onClose}
+    >
       <FormTextField control={control} name="name" label="Name" />
       <FormNumberField control={control} name="costPoints" label="Cost in points" />
       <FormNumberField control={control} name="stock" label="Stock" />
@@ -38,14 +49,31 @@ function RewardSheet({ reward, onClose }: { reward?: Reward; onClose: () => void
 
 export default function AdminRewardsScreen(): ReactElement {
   const [editing, setEditing] = useState<{ reward?: Reward }>();
+  const query = useRewardsInfiniteQuery();
   return (
-    <Screen title="Rewards" scroll={false} action={<IconButton icon="plus" label="New reward" onPress={() => setEditing({})} />}>
+    <Screen
+      title="Rewards"
+      scroll={false}
+      action={<IconButton icon="plus" label="New reward" onPress={() => setEditing({})} />}
+    >
       <PagedList
-        query={useRewardsInfiniteQuery()}
-        empty={<EmptyState icon="gift" title="No rewards yet" hint="Add something for people to spend their points on." />}
+        query={query}
+        empty={
+          <EmptyState
+            icon="gift"
+            title="No rewards yet"
+            hint="Add something for people to spend their points on."
+          />
+        }
         renderItem={reward => (
           <Card className="py-3">
-            <Row icon="gift" tone="accent" title={reward.name} subtitle={rewardFacts(reward)} onPress={() => setEditing({ reward })} />
+            <Row
+              icon="gift"
+              tone="accent"
+              title={reward.name}
+              subtitle={rewardFacts(reward)}
+              onPress={() => setEditing({ reward })}
+            />
           </Card>
         )}
       />

@@ -10,7 +10,13 @@ export default function AdminBlogScreen(): ReactElement {
     <Screen
       title="Blog posts"
       scroll={false}
-      action={<IconButton icon="plus" label="New blog post" onPress={() => navigation.navigate('BlogEditor')} />}
+      action={
+        <IconButton
+          icon="plus"
+          label="New blog post"
+          onPress={() => navigation.navigate('BlogEditor')}
+        />
+      }
     >
       <BlogList onOpen={id => navigation.navigate('BlogEditor', { id })} />
     </Screen>

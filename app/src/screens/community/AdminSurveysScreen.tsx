@@ -17,9 +17,18 @@ export default function AdminSurveysScreen(): ReactElement {
     <Screen
       title="Surveys"
       scroll={false}
-      action={<IconButton icon="plus" label="New survey" onPress={() => navigation.navigate('SurveyEditor')} />}
+      action={
+        <IconButton
+          icon="plus"
+          label="New survey"
+          onPress={() => navigation.navigate('SurveyEditor')}
+        />
+      }
     >
-      <SurveyList pillOf={responsesPill} onOpen={id => navigation.navigate('SurveyResults', { id })} />
+      <SurveyList
+        pillOf={responsesPill}
+        onOpen={id => navigation.navigate('SurveyResults', { id })}
+      />
     </Screen>
   );
 }

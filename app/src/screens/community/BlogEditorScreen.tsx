@@ -7,7 +7,11 @@ import { FormScreen } from '../../components/FormScreen';
 import { showToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useAppNavigation } from '../../navigation/screens';
-import { useBlogPostQuery, useCreateBlogPostMutation, useUpdateBlogPostMutation } from '../../services/CommunityService';
+import {
+  useBlogPostQuery,
+  useCreateBlogPostMutation,
+  useUpdateBlogPostMutation,
+} from '../../services/CommunityService';
 
 function BlogForm({ post }: { post?: BlogPost }): ReactElement {
   const navigation = useAppNavigation();
@@ -22,10 +26,20 @@ function BlogForm({ post }: { post?: BlogPost }): ReactElement {
     },
   });
   return (
-    <FormScreen form={form} title={post ? 'Edit blog post' : 'New blog post'} submitLabel={post ? 'Save' : 'Publish'}>
+    <FormScreen
+      form={form}
+      title={post ? 'Edit blog post' : 'New blog post'}
+      submitLabel={post ? 'Save' : 'Publish'}
+    >
       <Card className="gap-4">
         <FormTextField control={form.control} name="title" label="Title" />
-        <FormTextField control={form.control} name="body" label="Text" lines={14} limit={BLOG_BODY_LIMIT} />
+        <FormTextField
+          control={form.control}
+          name="body"
+          label="Text"
+          lines={14}
+          limit={BLOG_BODY_LIMIT}
+        />
       </Card>
     </FormScreen>
   );

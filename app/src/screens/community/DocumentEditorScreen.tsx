@@ -12,7 +12,11 @@ import { showToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useBoundField } from '../../hooks/useBoundField';
 import { useAppNavigation } from '../../navigation/screens';
-import { useHideDocumentMutation, useSharedDocumentQuery, useUpdateDocumentMutation } from '../../services/CommunityService';
+import {
+  useHideDocumentMutation,
+  useSharedDocumentQuery,
+  useUpdateDocumentMutation,
+} from '../../services/CommunityService';
 
 const AUDIENCES = [
   { value: 'all', label: 'Everyone' },
@@ -36,7 +40,10 @@ function DocumentForm({ doc }: { doc: SharedDocDetail }): ReactElement {
       finish('Document saved');
     },
   });
-  const { value, onChange, error } = useBoundField({ control: form.control, name: 'sharedWith' }, doc.sharedWith);
+  const { value, onChange, error } = useBoundField(
+    { control: form.control, name: 'sharedWith' },
+    doc.sharedWith,
+  );
   const remove = async (): Promise<void> => {
     await hide({ params }).unwrap();
     finish('Document deleted');
@@ -50,7 +57,9 @@ function DocumentForm({ doc }: { doc: SharedDocDetail }): ReactElement {
           label="Share with"
           options={AUDIENCES}
           value={value === 'all' ? 'all' : 'peers'}
-          onChange={audience => onChange(audience === 'all' ? 'all' : doc.peers.map(peer => peer.id))}
+          onChange={audience =>
+            onChange(audience === 'all' ? 'all' : doc.peers.map(peer => peer.id))
+          }
         />
         {value !== 'all' && (
           <PeoplePicker
@@ -62,7 +71,12 @@ function DocumentForm({ doc }: { doc: SharedDocDetail }): ReactElement {
           />
         )}
       </Card>
-      <Button label="Delete document" icon="delete" variant="softDanger" onPress={() => setDeleting(true)} />
+      <Button
+        label="Delete document"
+        icon="delete"
+        variant="softDanger"
+        onPress={() => setDeleting(true)}
+      />
       <ConfirmSheet
         visible={deleting}
         title="Delete this document?"

@@ -8,7 +8,11 @@ import { FormScreen } from '../../components/FormScreen';
 import { showToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useAppNavigation } from '../../navigation/screens';
-import { useCreatePostMutation, useForumPostQuery, useUpdatePostMutation } from '../../services/CommunityService';
+import {
+  useCreatePostMutation,
+  useForumPostQuery,
+  useUpdatePostMutation,
+} from '../../services/CommunityService';
 
 function PostForm({ post, question }: { post?: Post; question?: Post }): ReactElement {
   const navigation = useAppNavigation();
@@ -24,7 +28,9 @@ function PostForm({ post, question }: { post?: Post; question?: Post }): ReactEl
       body: post?.body ?? '',
     },
     onSubmit: async body => {
-      const saved = await (post ? update({ params: { id: post.id }, body }) : create({ body })).unwrap();
+      const saved = await (
+        post ? update({ params: { id: post.id }, body }) : create({ body })
+      ).unwrap();
       showToast(post ? 'Saved' : `Your ${kind} is posted`);
       navigation.popTo('Post', { id: parentId ?? saved.id });
     },
@@ -47,7 +53,12 @@ function PostForm({ post, question }: { post?: Post; question?: Post }): ReactEl
           limit={POST_LIMITS.body}
         />
         {!parentId && (
-          <FormPhotoField control={control} name="photoId" label="Photo (optional)" savedUrl={post?.photoUrl} />
+          <FormPhotoField
+            control={control}
+            name="photoId"
+            label="Photo (optional)"
+            savedUrl={post?.photoUrl}
+          />
         )}
       </Card>
     </FormScreen>
@@ -55,7 +66,13 @@ function PostForm({ post, question }: { post?: Post; question?: Post }): ReactEl
 }
 
 /** Edits the post `id`, replies to the question `parentId`, or with neither asks a question. */
-export default function PostEditorScreen({ id, parentId }: { id?: string; parentId?: string }): ReactElement {
+export default function PostEditorScreen({
+  id,
+  parentId,
+}: {
+  id?: string;
+  parentId?: string;
+}): ReactElement {
   const wanted = id ?? parentId;
   const query = useForumPostQuery({ params: { id: wanted ?? '' } }, { skip: !wanted });
   return wanted ? (

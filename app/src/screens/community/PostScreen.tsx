@@ -35,11 +35,20 @@ export default function PostScreen({ id }: { id: string }): ReactElement {
               <>
                 <PostCard post={question} />
                 {question.replyCount > 0 && (
-                  <Section title={counted(question.replyCount, 'reply', 'replies')} note="Newest first" />
+                  <Section
+                    title={counted(question.replyCount, 'reply', 'replies')}
+                    note="Newest first"
+                  />
                 )}
               </>
             }
-            empty={<EmptyState icon="comment-text" title="No replies yet" hint="Know the answer? Be the first to reply." />}
+            empty={
+              <EmptyState
+                icon="comment-text"
+                title="No replies yet"
+                hint="Know the answer? Be the first to reply."
+              />
+            }
             renderItem={each => <PostCard post={each} />}
           />
         )}

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { BLANK_OPTIONS, SurveyQuestionEditor } from '../../components/community/SurveyQuestionEditor';
+import {
+  BLANK_OPTIONS,
+  SurveyQuestionEditor,
+} from '../../components/community/SurveyQuestionEditor';
 import { EditorGate } from '../../components/EditorGate';
 import { FormInstantField, FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
@@ -11,7 +14,11 @@ import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useAppNavigation } from '../../navigation/screens';
-import { useCreateSurveyMutation, useSurveyQuery, useUpdateSurveyMutation } from '../../services/CommunityService';
+import {
+  useCreateSurveyMutation,
+  useSurveyQuery,
+  useUpdateSurveyMutation,
+} from '../../services/CommunityService';
 
 const BLANK_QUESTION = { type: 'single' as const, text: '', options: BLANK_OPTIONS };
 
@@ -56,7 +63,12 @@ function SurveyForm({ survey }: { survey?: Survey }): ReactElement {
             />
           ))}
           {fields.length < SURVEY_LIMITS.questions && (
-            <Button label="Add question" icon="plus" variant="secondary" onPress={() => append(BLANK_QUESTION)} />
+            <Button
+              label="Add question"
+              icon="plus"
+              variant="secondary"
+              onPress={() => append(BLANK_QUESTION)}
+            />
           )}
         </>
       )}

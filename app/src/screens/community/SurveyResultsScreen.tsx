@@ -12,10 +12,19 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/screens';
-import { useSurveyResponsesInfiniteQuery, useSurveyResultsQuery } from '../../services/CommunityService';
+import {
+  useSurveyResponsesInfiniteQuery,
+  useSurveyResultsQuery,
+} from '../../services/CommunityService';
 import { counted } from '../../services/words';
 
-function Tally({ question, results }: { question: SurveyQuestion; results: SurveyResults }): ReactElement {
+function Tally({
+  question,
+  results,
+}: {
+  question: SurveyQuestion;
+  results: SurveyResults;
+}): ReactElement {
   return (
     <Card title={question.text}>
       {question.options.map((option, index) => {
@@ -35,13 +44,21 @@ function Tally({ question, results }: { question: SurveyQuestion; results: Surve
   );
 }
 
-function ResponseCard({ response, questions }: { response: NamedResponse; questions: SurveyQuestion[] }): ReactElement {
+function ResponseCard({
+  response,
+  questions,
+}: {
+  response: NamedResponse;
+  questions: SurveyQuestion[];
+}): ReactElement {
   return (
     <Card>
       <Byline person={response.person} at={response.at} />
       {questions.map(({ id, text, options }) => {
         const answer = response.answers[id];
-        const words = Array.isArray(answer) ? answer.map(index => options[index]).join(', ') : answer;
+        const words = Array.isArray(answer)
+          ? answer.map(index => options[index]).join(', ')
+          : answer;
         return (
           <View key={id}>
             <Text variant="caption">{text}</Text>
@@ -62,7 +79,14 @@ export default function SurveyResultsScreen({ id }: { id: string }): ReactElemen
       title="Survey results"
       subtitle={query.currentData?.title}
       scroll={false}
-      action={<Button label="Edit" variant="soft" compact onPress={() => navigation.navigate('SurveyEditor', { id })} />}
+      action={
+        <Button
+          label="Edit"
+          variant="soft"
+          compact
+          onPress={() => navigation.navigate('SurveyEditor', { id })}
+        />
+      }
     >
       <QueryView query={query}>
         {results => (
@@ -79,8 +103,16 @@ export default function SurveyResultsScreen({ id }: { id: string }): ReactElemen
                 <Section title={counted(results.responseCount, 'response')} />
               </>
             }
-            empty={<EmptyState icon="poll" title="Nobody has answered yet" hint="Each person's answers will appear here." />}
-            renderItem={response => <ResponseCard response={response} questions={results.questions} />}
+            empty={
+              <EmptyState
+                icon="poll"
+                title="Nobody has answered yet"
+                hint="Each person's answers will appear here."
+              />
+            }
+            renderItem={response => (
+              <ResponseCard response={response} questions={results.questions} />
+            )}
           />
         )}
       </QueryView>

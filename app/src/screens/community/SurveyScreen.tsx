@@ -29,8 +29,17 @@ const schemaOf = ({ questions }: Survey) =>
     }
   });
 
-function Choices({ question, control }: { question: SurveyQuestion; control: Control<Values> }): ReactElement {
-  const { value, onChange, error } = useBoundField({ control, name: `answers.${question.id}` }, [] as number[]);
+function Choices({
+  question,
+  control,
+}: {
+  question: SurveyQuestion;
+  control: Control<Values>;
+}): ReactElement {
+  const { value, onChange, error } = useBoundField(
+    { control, name: `answers.${question.id}` },
+    [] as number[],
+  );
   const several = question.type === 'multi';
   const toggled = (index: number): number[] =>
     value.includes(index) ? value.filter(other => other !== index) : [...value, index];
@@ -62,7 +71,9 @@ function SurveyForm({ survey }: { survey: Survey }): ReactElement {
   return (
     <FormScreen form={form} title="Survey" submitLabel="Send answers">
       <Card title={survey.title} subtitle={`Closes · ${closes}`}>
-        <Notice>Your answers are named: training admins see who said what. You can answer once.</Notice>
+        <Notice>
+          Your answers are named: training admins see who said what. You can answer once.
+        </Notice>
       </Card>
       {survey.questions.map((question, index) => (
         <Card key={question.id} title={`${index + 1}. ${question.text}`}>
@@ -88,7 +99,9 @@ export default function SurveyScreen({ id }: { id: string }): ReactElement {
   const now = useNow();
   const survey = visibleData(query);
   if (survey && !survey.answered && isSurveyOpen(survey, now)) {
-    return <SurveyForm key={survey.questions.map(question => question.id).join()} survey={survey} />;
+    return (
+      <SurveyForm key={survey.questions.map(question => question.id).join()} survey={survey} />
+    );
   }
   return (
     <Screen title="Survey">
