@@ -2,7 +2,7 @@ import type { Reward } from '@learning/core/contract/recognition';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState, type ReactElement } from 'react';
 import { useRedeemMutation, useRewardsInfiniteQuery } from '../../services/RecognitionService';
-import { counted } from '../../services/words';
+import { countOf } from '../../services/wording';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -64,7 +64,7 @@ export function RewardCatalog(): ReactElement {
         <ConfirmSheet
           visible
           title={`Redeem ${chosen.name}?`}
-          message={`It costs ${counted(chosen.costPoints, 'point')}. Your place on the leaderboard stays the same.`}
+          message={`It costs ${countOf(chosen.costPoints, 'point')}. Your place on the leaderboard stays the same.`}
           confirmLabel="Redeem"
           onConfirm={() => buy(chosen)}
           onClose={() => setChosen(undefined)}

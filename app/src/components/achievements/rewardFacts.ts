@@ -1,5 +1,5 @@
 import type { Reward } from '@learning/core/contract/recognition';
-import { counted } from '../../services/words';
+import { countOf } from '../../services/wording';
 
 export const rewardFacts = ({ costPoints, stock }: Reward): string =>
-  `${counted(costPoints, 'point')} · ${stock > 0 ? `${stock} left` : 'Out of stock'}`;
+  `${countOf(costPoints, 'point')} · ${stock > 0 ? `${stock} left` : 'Out of stock'}`;

@@ -11,7 +11,7 @@ import {
   useUploadDocumentMutation,
 } from '../../services/CommunityService';
 import { formatBytes } from '../../services/files';
-import { counted } from '../../services/words';
+import { countOf } from '../../services/wording';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
@@ -24,7 +24,7 @@ import { showError } from '../Toast';
 function audienceOf({ sharedWith }: SharedDoc): string {
   if (sharedWith === 'all') return 'Shared with everyone';
   return sharedWith.length > 0
-    ? `Shared with ${counted(sharedWith.length, 'person', 'people')}`
+    ? `Shared with ${countOf(sharedWith.length, 'person', 'people')}`
     : 'Only you';
 }
 

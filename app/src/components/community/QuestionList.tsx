@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useDates } from '../../hooks/useTime';
 import { useAppNavigation } from '../../navigation/screens';
 import { useForumQuestionsInfiniteQuery } from '../../services/CommunityService';
-import { counted } from '../../services/words';
+import { countOf } from '../../services/wording';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Fact } from '../Fact';
@@ -38,7 +38,7 @@ export function QuestionList(): ReactElement {
         >
           <Fact icon="account">{post.author.name}</Fact>
           <Fact icon="clock-outline">{dates.date(post.createdAt)}</Fact>
-          <Fact icon="comment-text-outline">{counted(post.replyCount, 'reply', 'replies')}</Fact>
+          <Fact icon="comment-text-outline">{countOf(post.replyCount, 'reply', 'replies')}</Fact>
         </TeaserCard>
       )}
     />

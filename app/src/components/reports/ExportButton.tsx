@@ -15,7 +15,7 @@ export function ExportButton({ load }: Props): ReactElement {
   const dates = useDates();
   const save = async (): Promise<void> => {
     const report = await load();
-    const page = reportPage(report, company.name, dates.fullDate(now()));
+    const page = reportPage(report, company?.name ?? '', dates.fullDate(now()));
     await exportPdf(page, `${report.title} - ${report.person.name}.pdf`);
   };
   return <Button label="Export PDF" icon="file-pdf-box" variant="secondary" onPress={save} />;

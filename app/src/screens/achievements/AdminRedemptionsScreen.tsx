@@ -17,7 +17,7 @@ import {
   useCloseRedemptionMutation,
   useRedemptionsInfiniteQuery,
 } from '../../services/RecognitionService';
-import { counted } from '../../services/words';
+import { countOf } from '../../services/wording';
 
 const TABS = [
   { value: 'requested', label: 'Requested' },
@@ -30,7 +30,7 @@ function RedemptionCard({ redemption }: { redemption: NamedRedemption }): ReactE
   const dates = useDates();
   const [close] = useCloseRedemptionMutation();
   const [cancelling, setCancelling] = useState(false);
-  const cost = counted(redemption.costPoints, 'point');
+  const cost = countOf(redemption.costPoints, 'point');
   const closeAs = async (outcome: 'fulfilled' | 'cancelled'): Promise<void> => {
     await close({ params: { id }, body: { status: outcome } }).unwrap();
     showToast(`Redemption ${outcome}`);

@@ -5,10 +5,10 @@ import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/screens';
-import { counted } from '../../services/words';
+import { countOf } from '../../services/wording';
 
 const responsesPill = (survey: Survey): ReactElement => (
-  <Pill label={counted(survey.responseCount, 'response')} tone="brand" />
+  <Pill label={countOf(survey.responseCount, 'response')} tone="brand" />
 );
 
 export default function AdminSurveysScreen(): ReactElement {

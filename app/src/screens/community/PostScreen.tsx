@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../navigation/screens';
 import { useForumPostQuery, useForumRepliesInfiniteQuery } from '../../services/CommunityService';
-import { counted } from '../../services/words';
+import { countOf } from '../../services/wording';
 import { visibleData } from '../../types/query';
 
 export default function PostScreen({ id }: { id: string }): ReactElement {
@@ -36,7 +36,7 @@ export default function PostScreen({ id }: { id: string }): ReactElement {
                 <PostCard post={question} />
                 {question.replyCount > 0 && (
                   <Section
-                    title={counted(question.replyCount, 'reply', 'replies')}
+                    title={countOf(question.replyCount, 'reply', 'replies')}
                     note="Newest first"
                   />
                 )}

@@ -16,7 +16,7 @@ import {
   useSurveyResponsesInfiniteQuery,
   useSurveyResultsQuery,
 } from '../../services/CommunityService';
-import { counted } from '../../services/words';
+import { countOf } from '../../services/wording';
 
 function Tally({
   question,
@@ -100,7 +100,7 @@ export default function SurveyResultsScreen({ id }: { id: string }): ReactElemen
                   .map(question => (
                     <Tally key={question.id} question={question} results={results} />
                   ))}
-                <Section title={counted(results.responseCount, 'response')} />
+                <Section title={countOf(results.responseCount, 'response')} />
               </>
             }
             empty={

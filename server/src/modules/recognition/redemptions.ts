@@ -8,6 +8,7 @@ import { conflict, found } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
 import { recordActivity } from '../activity/recordActivity';
 import { notify } from '../notifications/notify';
+import { usableAdmin } from '../people/accounts';
 import { lockLearner } from '../people/members';
 import { users } from '../people/tables';
 import { redemptions, rewards } from './tables';
@@ -43,9 +44,7 @@ const exchange = preparedSql(sql`
   set points = points - ${sql.placeholder('count')}::integer * ${sql.placeholder('costPoints')}::integer
   where id = ${sql.placeholder('userId')}`);
 
-const findAdmins = preparedSql<{ id: string }>(
-  sql`select id from users where role = 'admin' and active`,
-);
+const findAdmins = prepared(db => db.select({ id: users.id }).from(users).where(usableAdmin));
 
 /** Buys one item. A request that repeats `key` gets the redemption that the first one made. */
 export const redeem = (

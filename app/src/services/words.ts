@@ -1,3 +1,0 @@
-/** "1 reply", "2,000 replies". */
-export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
