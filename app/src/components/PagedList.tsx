@@ -10,8 +10,13 @@ import { LayoutContext, useColumn, useRefreshControl } from './ScreenBody';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
-interface Props<Item> {
-  query: PagedResult<Item>;
+// Read from the query's type, since inference gives up inside RTK Query's union of states.
+type ItemOf<Query extends PagedResult<unknown>> = NonNullable<
+  Query['currentData']
+>['pages'][number]['items'][number];
+
+interface Props<Query, Item> {
+  query: Query;
   renderItem: (item: Item, index: number, items: readonly Item[]) => ReactElement | null;
   /** Needed only where items have no `id`. */
   keyOf?: (item: Item) => string;
@@ -26,7 +31,7 @@ interface Props<Item> {
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
 /** A virtualised list over an infinite query, with its loading, empty and error states. */
-export function PagedList<Item>({
+export function PagedList<Query extends PagedResult<unknown>>({
   query,
   renderItem,
   keyOf = idOf,
@@ -34,7 +39,7 @@ export function PagedList<Item>({
   header,
   endNote,
   className,
-}: Props<Item>): ReactElement {
+}: Props<Query, ItemOf<Query>>): ReactElement {
   const { error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } = query;
   const { wide } = use(LayoutContext);
   const layout = useMemo(() => ({ wide, padded: true }), [wide]);
