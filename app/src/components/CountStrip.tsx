@@ -11,10 +11,10 @@ export interface Count {
 
 // The palest tints vanish on the grey page.
 const GROUNDS: Partial<Record<Tone, string>> = {
-  success: 'bg-success-chart/[0.08]',
+  success: 'bg-success-wash',
   neutral: 'bg-hairline/70',
-  brand: 'bg-brand/10',
-  info: 'bg-info/10',
+  brand: 'bg-brand-wash',
+  info: 'bg-brand-wash',
   accent: 'bg-accent/5',
 };
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DateInput, type DateInputProps } from '../device/DateInput';
+import { Button } from './Button';
 import { Field, inputFrame, type FieldProps } from './Field';
-import { IconButton } from './IconButton';
 
 export interface DateFieldProps
   extends FieldProps, Pick<DateInputProps, 'value' | 'onChange' | 'min' | 'max' | 'disabled'> {
@@ -62,16 +62,18 @@ export function DateField({
             <DateInput {...shared} {...{ mode, label, value, onChange, min, max }} />
           </View>
         )}
-        {clearable && value !== '' && !disabled && (
-          <IconButton
-            icon="close"
-            label={`Clear ${label}`}
-            variant="round"
-            tone="secondary"
-            onPress={() => onChange('')}
-          />
-        )}
       </View>
+      {clearable && value !== '' && !disabled && (
+        <Button
+          variant="link"
+          label="Clear"
+          accessibilityLabel={`Clear ${label}`}
+          className={
+            field.hideLabel ? 'self-end' : 'absolute -right-2 -top-[18px] items-end pb-1.5'
+          }
+          onPress={() => onChange('')}
+        />
+      )}
     </Field>
   );
 }

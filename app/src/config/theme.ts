@@ -6,6 +6,7 @@ export const colors = {
 
   brand: '#1a237e',
   'brand-tint': '#eef2ff',
+  'brand-wash': '#e0e7ff',
   menu: '#102a82',
 
   card: '#ffffff',
@@ -23,6 +24,7 @@ export const colors = {
   'neutral-tint': '#f1f5f9',
   success: '#047857',
   'success-tint': '#ecfdf5',
+  'success-wash': '#dcfce7',
   'success-chart': '#059669',
   pending: '#92400e',
   'pending-tint': '#fef3c7',
