@@ -2,6 +2,7 @@ import { SIGN_IN_RETURN } from '@learning/core/contract/signIn';
 import { STORAGE_KEYS } from '../config/storageKeys';
 import { keepLink, launchLink } from '../device/links';
 import { signInBrowser } from '../device/signInBrowser';
+import { api } from '../services/api';
 import { tokenRefused } from '../services/client';
 import { clockCorrected, setClockOffset } from '../services/clock';
 import { loadCompany, restoreServer } from './company';
@@ -42,5 +43,8 @@ export const startApp = (): AppThunk<() => void> => dispatch => {
   ];
   // If the keychain cannot be read, the person can still sign in afresh.
   void dispatch(restore()).finally(() => dispatch(started()));
-  return () => stops.forEach(stop => stop());
+  return () => {
+    stops.forEach(stop => stop());
+    dispatch(api.util.resetApiState());
+  };
 };

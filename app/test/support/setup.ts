@@ -14,6 +14,13 @@ axios.defaults.adapter = config =>
     ? overHttp(config)
     : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
 
+// A real server answers when it will, outside any `act`. The drawer's warning is its own to mend.
+const NOISE = /not wrapped in act|InteractionManager has been deprecated/;
+for (const level of ['error', 'warn'] as const) {
+  const print = console[level];
+  console[level] = (...parts) => void (NOISE.test(String(parts[0])) || print(...parts));
+}
+
 beforeEach(async () => {
   keychain.clear();
   network.connected = true;

@@ -17,7 +17,7 @@ export default function SignInScreen({ server }: { server: string }): ReactEleme
   return (
     <Welcome
       title={company?.name ?? 'Learning'}
-      lead="Your courses, sessions and certificates, in one place."
+      lead="Your courses, sessions and certificates"
     >
       {problem && <Notice tone={problem.tone}>{problem.message}</Notice>}
       <Button
