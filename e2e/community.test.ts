@@ -143,7 +143,7 @@ test('a document is uploaded, shared with one peer, downloaded and deleted', asy
   await attach(page, 'Upload a file', 'huge.bin', Buffer.alloc(20 * 1024 * 1024 + 1));
   await see(page, 'Choose a file of at most 20 MB.');
   await attach(page, 'Upload a file', 'notes.txt', Buffer.from('Call notes'));
-  await fill(page, 'Name', 'Checklist.txt');
+  await fill(page, 'Name', 'Checklist');
   await tap(page, 'People');
   await choose(page, 'checkbox', 'Tomás Ferreira');
   await tap(page, 'Done');

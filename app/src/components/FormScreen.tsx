@@ -10,17 +10,20 @@ import { Sheet } from './Sheet';
 interface Props<Values extends FieldValues, Output> {
   form: ApiForm<Values, Output>;
   submitLabel: string;
+  /** Holds the submit button back, as while a picture uploads. */
+  waiting?: boolean;
   children?: ReactNode;
 }
 
 function Submit<Values extends FieldValues, Output>({
   form,
   submitLabel,
+  waiting,
 }: Props<Values, Output>): ReactElement {
   return (
     <>
       <FormError control={form.control} />
-      <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
+      <Button label={submitLabel} busy={form.busy} disabled={waiting} onPress={form.submit} />
     </>
   );
 }
@@ -29,11 +32,12 @@ function Submit<Values extends FieldValues, Output>({
 export function FormScreen<Values extends FieldValues, Output>({
   form,
   submitLabel,
+  waiting,
   children,
   ...screen
 }: Props<Values, Output> & Omit<ScreenProps, 'footer'>): ReactElement {
   return (
-    <Screen {...screen} footer={<Submit {...{ form, submitLabel }} />}>
+    <Screen {...screen} footer={<Submit {...{ form, submitLabel, waiting }} />}>
       {children}
       <LeaveGuard form={form} />
     </Screen>
@@ -44,7 +48,8 @@ export function FormScreen<Values extends FieldValues, Output>({
 export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel,
+  waiting,
   ...sheet
 }: Props<Values, Output> & { title: string; onClose: () => void }): ReactElement {
-  return <Sheet visible {...sheet} footer={<Submit {...{ form, submitLabel }} />} />;
+  return <Sheet visible {...sheet} footer={<Submit {...{ form, submitLabel, waiting }} />} />;
 }

@@ -33,7 +33,16 @@ export function BadgeList({ rowOf }: Props): ReactElement {
         <Card className="py-3">
           <Row
             icon={BADGE_LOOKS[badge.rule].icon}
-            leading={badge.iconUrl && <Image source={apiUrl(badge.iconUrl)} alt="" style={TILE} />}
+            leading={
+              badge.iconUrl && (
+                <Image
+                  source={apiUrl(badge.iconUrl)}
+                  aria-hidden
+                  accessibilityLabel=""
+                  style={TILE}
+                />
+              )
+            }
             title={badge.name}
             subtitle={BADGE_LOOKS[badge.rule].goal}
             {...rowOf(badge)}

@@ -13,12 +13,15 @@ interface Props<Values extends FieldValues, Output> extends Binding<Values, Outp
   label: string;
   /** The picture that the record has now. */
   savedUrl?: string | null;
+  /** The form must not be sent meanwhile, or it would go without the picture. */
+  onUploading: (uploading: boolean) => void;
 }
 
 /** The value is an uploaded image's id, null once removed, and undefined while untouched. */
 export function FormPhotoField<Values extends FieldValues, Output>({
   label,
   savedUrl = null,
+  onUploading,
   ...binding
 }: Props<Values, Output>): ReactElement {
   const { onChange, error } = useBoundField(binding, null as string | null);
@@ -28,7 +31,10 @@ export function FormPhotoField<Values extends FieldValues, Output>({
   const choose = async (): Promise<void> => {
     const file = await pickPhoto(imageRoutes.upload.upload);
     if (!file) return;
-    const image = await upload({ file }).unwrap();
+    onUploading(true);
+    const image = await upload({ file })
+      .unwrap()
+      .finally(() => onUploading(false));
     setUrl(image.url);
     onChange(image.id);
   };

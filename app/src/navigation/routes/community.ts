@@ -37,7 +37,7 @@ export const communityScreens = {
     title: 'Share document',
     load: () => import('../../screens/community/DocumentEditorScreen'),
   }),
-  Achievements: screen({
+  Achievements: screen<{ tab?: string } | undefined>({
     path: LINK_PATHS.achievements,
     title: 'Achievements',
     load: () => import('../../screens/achievements/AchievementsScreen'),

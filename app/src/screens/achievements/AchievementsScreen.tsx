@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { BadgeList } from '../../components/achievements/BadgeList';
 import { Leaderboard } from '../../components/achievements/Leaderboard';
 import { PointsHistory } from '../../components/achievements/PointsHistory';
@@ -7,6 +7,7 @@ import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { Tabs } from '../../components/Tabs';
 import { useDates } from '../../hooks/useTime';
+import { useAppNavigation } from '../../navigation/screens';
 
 const TABS = [
   { value: 'badges', label: 'Badges' },
@@ -31,13 +32,14 @@ function MyBadges(): ReactElement {
   );
 }
 
-export default function AchievementsScreen(): ReactElement {
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('badges');
+export default function AchievementsScreen(params: { tab?: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const tab = TABS.find(({ value }) => value === params.tab)?.value ?? 'badges';
   return (
     <Screen
       title="Achievements"
       scroll={false}
-      tabs={<Tabs tabs={TABS} value={tab} onChange={setTab} />}
+      tabs={<Tabs tabs={TABS} value={tab} onChange={next => navigation.setParams({ tab: next })} />}
     >
       {tab === 'badges' && <MyBadges />}
       {tab === 'points' && <PointsHistory />}

@@ -25,11 +25,13 @@ function BadgeSheet({ badge, onClose }: { badge?: Badge; onClose: () => void }):
     },
   });
   const { control } = form;
+  const [uploading, setUploading] = useState(false);
   return (
     <FormSheet
       form={form}
       title={badge ? 'Edit badge' : 'New badge'}
       submitLabel="Save"
+      waiting={uploading}
       onClose={onClose}
     >
       <FormTextField control={control} name="name" label="Name" />
@@ -38,6 +40,7 @@ function BadgeSheet({ badge, onClose }: { badge?: Badge; onClose: () => void }):
         control={control}
         name="iconId"
         label="Icon (optional)"
+        onUploading={setUploading}
         savedUrl={badge?.iconUrl}
       />
     </FormSheet>

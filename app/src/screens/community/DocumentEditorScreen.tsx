@@ -29,14 +29,19 @@ function DocumentForm({ doc }: { doc: SharedDocDetail }): ReactElement {
   const [hide] = useHideDocumentMutation();
   const [deleting, setDeleting] = useState(false);
   const params = { id: doc.id };
+  // The ending is not for editing: without it, a saved copy would not open.
+  const ending = /(?!^)\.\w{1,8}$/.exec(doc.name)?.[0] ?? '';
   const finish = (message: string): void => {
     showToast(message);
     navigation.popTo('Community', { tab: 'documents' });
   };
   const form = useApiForm(documentInput, {
-    defaultValues: { name: doc.name, sharedWith: doc.sharedWith },
+    defaultValues: {
+      name: doc.name.slice(0, doc.name.length - ending.length),
+      sharedWith: doc.sharedWith,
+    },
     onSubmit: async body => {
-      await update({ params, body }).unwrap();
+      await update({ params, body: { ...body, name: body.name + ending } }).unwrap();
       finish('Document saved');
     },
   });
@@ -52,7 +57,7 @@ function DocumentForm({ doc }: { doc: SharedDocDetail }): ReactElement {
   return (
     <FormScreen form={form} title="Share document" submitLabel="Save">
       <Card className="gap-4">
-        <FormTextField control={form.control} name="name" label="Name" />
+        <FormTextField control={form.control} name="name" label="Name" suffix={ending} />
         <RadioField
           label="Share with"
           options={AUDIENCES}

@@ -1,5 +1,5 @@
 import { POST_LIMITS, postInput, type Post } from '@learning/core/contract/forum';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { FormPhotoField } from '../../components/community/FormPhotoField';
 import { EditorGate } from '../../components/EditorGate';
@@ -14,11 +14,16 @@ import {
   useUpdatePostMutation,
 } from '../../services/CommunityService';
 
-function PostForm({ post, question }: { post?: Post; question?: Post }): ReactElement {
+interface Props {
+  post?: Post;
+  parentId: string | null;
+  heading?: string | null;
+}
+
+function PostForm({ post, parentId, heading }: Props): ReactElement {
   const navigation = useAppNavigation();
   const [create] = useCreatePostMutation();
   const [update] = useUpdatePostMutation();
-  const parentId = question?.id ?? post?.parentId ?? null;
   const kind = parentId ? 'reply' : 'question';
 
   const form = useApiForm(postInput, {
@@ -36,14 +41,16 @@ function PostForm({ post, question }: { post?: Post; question?: Post }): ReactEl
     },
   });
   const { control } = form;
+  const [uploading, setUploading] = useState(false);
 
   return (
     <FormScreen
       form={form}
+      waiting={uploading}
       title={`${post ? 'Edit' : 'New'} ${kind}`}
       submitLabel={post ? 'Save' : `Post ${kind}`}
     >
-      <Card title={question?.title ?? undefined} className="gap-4">
+      <Card title={heading ?? undefined} className="gap-4">
         {!parentId && <FormTextField control={control} name="title" label="Title" />}
         <FormTextField
           control={control}
@@ -57,6 +64,7 @@ function PostForm({ post, question }: { post?: Post; question?: Post }): ReactEl
             control={control}
             name="photoId"
             label="Photo (optional)"
+            onUploading={setUploading}
             savedUrl={post?.photoUrl}
           />
         )}
@@ -75,11 +83,11 @@ export default function PostEditorScreen({
 }): ReactElement {
   const wanted = id ?? parentId;
   const query = useForumPostQuery({ params: { id: wanted ?? '' } }, { skip: !wanted });
-  return wanted ? (
+  return id ? (
     <EditorGate title="Forum" query={query}>
-      {found => (id ? <PostForm post={found} /> : <PostForm question={found} />)}
+      {found => <PostForm post={found} parentId={found.parentId} />}
     </EditorGate>
   ) : (
-    <PostForm />
+    <PostForm parentId={parentId ?? null} heading={query.currentData?.title} />
   );
 }

@@ -124,7 +124,7 @@ export const closeRedemption = (
           status === 'cancelled'
             ? `${rewardName}. You have your ${costPoints} points back.`
             : rewardName,
-        link: appLink('achievements'),
+        link: `${appLink('achievements')}?tab=points`,
       },
     ]);
     return { ...redemption, ...closing };
