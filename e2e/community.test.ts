@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import {
@@ -23,10 +24,12 @@ const { admin, hire } = company;
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const choose = (page, role, name) => page.getByRole(role, { name }).click();
 
-async function attach(page, label, name, buffer) {
+async function attach(page, label, name, content) {
+  const path = join(company.services.settings.DATA_DIR, name);
+  await writeFile(path, content);
   const chooser = page.waitForEvent('filechooser');
   await tap(page, label);
-  await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  await (await chooser).setFiles(path);
 }
 
 test('a question with a photo is asked, answered from its link, edited and hidden', async () => {
