@@ -29,3 +29,5 @@ export const {
   useSaveReviewMutation,
   useHideReviewMutation,
 } = courseApi;
+
+export const WHOLE_CATALOG = { query: { published: true, limit: 100 } };

@@ -5,18 +5,27 @@ export const courseScreens = {
   Catalog: screen({
     path: 'catalog',
     title: 'Catalog',
+    load: () => import('../../screens/courses/CatalogScreen'),
   }),
   CourseDetail: screen<{ id: string }>({
     path: LINK_PATHS.course,
     title: 'Course',
+    load: () => import('../../screens/courses/CourseDetailScreen'),
   }),
   Player: screen<{ courseId: string; moduleId?: string }>({
     path: 'learn/:courseId',
     title: 'Lessons',
+    load: () => import('../../screens/courses/PlayerScreen'),
   }),
   Review: screen<{ courseId: string }>({
     path: 'review/:courseId',
     title: 'Rate course',
+    load: () => import('../../screens/courses/ReviewScreen'),
+  }),
+  Reviews: screen<{ courseId: string }>({
+    path: 'reviews/:courseId',
+    title: 'Reviews',
+    load: () => import('../../screens/courses/ReviewsScreen'),
   }),
   Certificates: screen({
     path: 'certificates',
@@ -31,10 +40,27 @@ export const courseScreens = {
     title: 'Courses',
     access: 'admin',
     console: { icon: 'book-edit', hint: 'Modules, assessments and approval steps' },
+    load: () => import('../../screens/authoring/AdminCoursesScreen'),
   }),
   CourseEditor: screen<{ id?: string } | undefined>({
     path: 'admin/course/:id?',
     title: 'Course editor',
     access: 'admin',
+    load: () => import('../../screens/authoring/CourseEditorScreen'),
+  }),
+  CourseSettings: screen<{ id: string }>({
+    path: 'admin/course/:id/details',
+    title: 'Course details',
+    access: 'admin',
+    load: () =>
+      import('../../screens/authoring/CourseEditorScreen').then(module => ({
+        default: module.CourseSettingsScreen,
+      })),
+  }),
+  ModuleEditor: screen<{ courseId: string; id?: string }>({
+    path: 'admin/course/:courseId/module/:id?',
+    title: 'Module editor',
+    access: 'admin',
+    load: () => import('../../screens/authoring/ModuleEditorScreen'),
   }),
 };

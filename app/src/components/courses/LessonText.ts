@@ -1,0 +1,3 @@
+import { onDemand } from '../onDemand';
+
+export const LessonText = onDemand<{ html: string }>(() => import('./LessonHtml'));

@@ -1,0 +1,47 @@
+import type { CourseDetail } from '@learning/core/contract/courses';
+import type { ReactElement } from 'react';
+import { WithCourse } from '../../components/courses/WithCourse';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useCourseProgress } from '../../hooks/useCourseProgress';
+import { useAppNavigation } from '../../navigation/screens';
+import { LessonScreen } from './LessonScreen';
+import { ModulesScreen } from './ModulesScreen';
+
+function Player({ course, moduleId }: { course: CourseDetail; moduleId?: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const progress = useCourseProgress(course);
+  const module = course.modules.find(({ id }) => id === moduleId);
+
+  function go(nextId?: string): void {
+    const beneath = navigation.getState().routes.at(-2);
+    const cameFromList = beneath?.name === 'Player' && (beneath.params as { courseId: string }).courseId === course.id;
+    if (!nextId && cameFromList) {
+      navigation.goBack();
+    } else {
+      navigation.setParams({ moduleId: nextId });
+    }
+  }
+
+  if (progress.mode === 'outline') {
+    return (
+      <Screen title={course.title}>
+        <EmptyState
+          icon="lock"
+          title="The modules open when you join"
+          hint="The course's page shows how to join, and where your nomination stands."
+          action={{ label: 'Go to the course', onPress: () => navigation.replace('CourseDetail', { id: course.id }) }}
+        />
+      </Screen>
+    );
+  }
+  return module ? <LessonScreen course={course} module={module} progress={progress} onGo={go} /> : <ModulesScreen course={course} progress={progress} />;
+}
+
+export default function PlayerScreen({ courseId, moduleId }: { courseId: string; moduleId?: string }): ReactElement {
+  return (
+    <WithCourse id={courseId} title="Modules">
+      {course => <Player course={course} moduleId={moduleId} />}
+    </WithCourse>
+  );
+}
