@@ -1,4 +1,5 @@
 // Draws the app's icons into assets/. Run `npm run prebuild:native` afterwards.
+import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
