@@ -124,7 +124,7 @@ test("a manager filters a report's activity, opens a course report and exports b
   await pick(page, 'Report for', 'Priya');
   await see(page, 'Completed a course');
   await fill(page, 'From', '2027-01-07');
-  await expect(page.getByRole('img', { name: /Modules: 32, Tests: 2/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /Modules: 32, Attempts: 2/ })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'report-activity');
   const timeline = await exported(page, 'report-activity');

@@ -27,7 +27,7 @@ const questionInput = z.discriminatedUnion(
 
 export const surveyInput = z.object({
   title: requiredText(200, 'Enter a title.'),
-  closesAt: instant,
+  closesAt: z.string('Choose when it closes.').pipe(instant),
   questions: z
     .array(questionInput, 'Add a question.')
     .min(1, 'Add a question.')

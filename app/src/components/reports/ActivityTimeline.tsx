@@ -6,6 +6,7 @@ import { useDates, useTimeZone } from '../../hooks/useTime';
 import { callRoute } from '../../services/client';
 import { fetchWhole, useActivityReportInfiniteQuery } from '../../services/ReportService';
 import { visibleData } from '../../types/query';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { DateField } from '../DateField';
 import { EmptyState } from '../EmptyState';
@@ -35,6 +36,11 @@ export function ActivityTimeline({
   };
   const query = useActivityReportInfiniteQuery({ query: filter });
   const totals = visibleData(query)?.pages[0]?.totals;
+
+  const clearDates = (): void => {
+    setFirst('');
+    setLast('');
+  };
 
   const load = async (): Promise<PrintedReport> => {
     const report = await fetchWhole(page =>
@@ -73,8 +79,7 @@ export function ActivityTimeline({
                 value={first}
                 onChange={setFirst}
                 max={last || undefined}
-                clearable
-                className="grow basis-36"
+                className="grow basis-32"
               />
               <DateField
                 label="To"
@@ -82,10 +87,17 @@ export function ActivityTimeline({
                 value={last}
                 onChange={setLast}
                 min={first || undefined}
-                clearable
-                className="grow basis-36"
+                className="grow basis-32"
               />
             </View>
+            {!!(first || last) && (
+              <Button
+                label="Show all dates"
+                variant="link"
+                className="-my-2"
+                onPress={clearDates}
+              />
+            )}
             {!!totals?.length && <Bars bars={activityFigures(totals)} />}
             {totals && <ExportButton load={load} />}
           </Card>

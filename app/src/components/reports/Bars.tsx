@@ -12,6 +12,7 @@ interface Props {
 }
 
 const HEIGHT = 120;
+const CHART_TOP_MARGIN = 10;
 const FILLS: Partial<Record<Tone, string>> = {
   success: colors['success-chart'],
   pending: colors['pending-chart'],
@@ -33,7 +34,8 @@ export function Bars({ bars, max, unit = '' }: Props): ReactElement {
       <View
         aria-hidden
         className="pointer-events-none overflow-hidden"
-        style={{ height: HEIGHT + 14 }}
+        // The chart's own `initialSpacing` is applied twice in a browser.
+        style={{ height: HEIGHT + CHART_TOP_MARGIN, paddingLeft: (slot - barWidth) / 2 }}
       >
         {width > 0 && (
           <BarChart
@@ -46,13 +48,13 @@ export function Bars({ bars, max, unit = '' }: Props): ReactElement {
             width={width}
             barWidth={barWidth}
             spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={6}
             barBorderTopRightRadius={6}
             yAxisLabelWidth={0}
             yAxisThickness={0}
-            xAxisColor={colors.hairline}
+            xAxisThickness={0}
             hideYAxisText
             hideRules
             disableScroll
@@ -60,7 +62,7 @@ export function Bars({ bars, max, unit = '' }: Props): ReactElement {
           />
         )}
       </View>
-      <View className="flex-row">
+      <View className="flex-row border-t border-hairline pt-1">
         {bars.map(({ label, value }) => (
           <View key={label} className="flex-1 items-center">
             <Text variant="strong">{`${value}${unit}`}</Text>

@@ -8,7 +8,7 @@ import type { IconName } from '../Icon';
 const GROUPS = {
   Courses: { icon: 'school', tone: 'brand' },
   Modules: { icon: 'book-open-variant', tone: 'success' },
-  Tests: { icon: 'clipboard-text', tone: 'pending' },
+  Attempts: { icon: 'clipboard-text', tone: 'pending' },
   Sessions: { icon: 'calendar', tone: 'info' },
   Other: { icon: 'account-group', tone: 'accent' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
@@ -24,7 +24,7 @@ const EVENTS: Record<ActivityType, [label: string, group: keyof typeof GROUPS]> 
   course_failed: ['Failed a course', 'Courses'],
   course_reviewed: ['Reviewed a course', 'Courses'],
   module_completed: ['Completed a module', 'Modules'],
-  assessment_submitted: ['Submitted an assessment', 'Tests'],
+  assessment_submitted: ['Submitted an assessment', 'Attempts'],
   session_booked: ['Booked a session', 'Sessions'],
   session_attended: ['Attended a session', 'Sessions'],
   forum_asked: ['Asked in the forum', 'Other'],
@@ -80,7 +80,7 @@ export const courseFigures = (course: CourseSummary): Figure[] => [
     icon: 'clock-outline',
     tone: 'info',
   },
-  { label: 'Attempts', value: course.attempts, ...GROUPS.Tests },
+  { label: 'Attempts', value: course.attempts, ...GROUPS.Attempts },
   { label: 'Best score', value: percent(course.bestScore), icon: 'trophy', tone: 'brand' },
 ];
 
