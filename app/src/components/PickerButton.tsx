@@ -45,7 +45,7 @@ export function PickerButton({
           {placeholder}
         </Text>
       )}
-      <Icon name="chevron-down" size={24} tone="brand" />
+      <Icon name="chevron-down" size={24} tone={disabled ? 'hairline' : 'brand'} />
     </Touchable>
   );
 }

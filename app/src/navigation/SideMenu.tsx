@@ -1,4 +1,3 @@
-import type { Role } from '@learning/core/contract/people';
 import { MINUTE } from '@learning/core/rules/time';
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { CommonActions } from '@react-navigation/native';
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { version } from '../../../package.json';
 import { Avatar } from '../components/Avatar';
 import { IconButton } from '../components/IconButton';
+import { ROLE_LABELS } from '../components/people/wording';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useIsDesk } from '../hooks/useIsDesk';
@@ -19,12 +19,6 @@ import { navigationRef } from './links';
 import { MENU_SCREENS, menuFor } from './menu';
 import { MenuRow } from './MenuRow';
 import { SCREENS, type ScreenName } from './screens';
-
-const ROLE_LABELS: Record<Role, string> = {
-  learner: 'Learner',
-  manager: 'Manager',
-  admin: 'Training admin',
-};
 
 const NO_COUNTS = { unread: 0, toApprove: 0 };
 

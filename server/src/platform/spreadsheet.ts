@@ -26,7 +26,8 @@ export type Headings<Field extends string> = Record<Field, readonly string[]>;
 
 const HEADER_WITHIN_ROWS = 30;
 const SEPARATORS = [',', ';', '\t', '|'];
-const NOT_A_TABLE = 'Choose a CSV file or an .xlsx workbook without a password.';
+const NOT_A_TABLE =
+  'This file holds binary data, not text. Choose a CSV file or an .xlsx workbook without a password.';
 
 /** A text file's content, in whichever encoding it was saved. */
 export function decodeText(bytes: Buffer): string {

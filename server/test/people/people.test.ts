@@ -189,6 +189,17 @@ describe('reporting lines', () => {
     expect(await names(back, '/team')).toEqual(['Orphan']);
   });
 
+  test("a demoted manager's reports need a manager until the role comes back", async () => {
+    const manager = await hire({ role: 'manager' });
+    await hire({ manager, name: 'Adrift' });
+    await change(manager, { role: 'learner' });
+    expect((await admin.get('/users?withoutManager=true&q=adrift')).items).toMatchObject([
+      { managerName: null },
+    ]);
+    await change(manager, { role: 'manager' });
+    expect(await names(admin, '/users?withoutManager=true&q=adrift')).toEqual([]);
+  });
+
   test('the last active admin stays one', async () => {
     const second = await hire({ role: 'admin' });
     expect((await change(second, { active: false })).status).toBe(200);

@@ -2,6 +2,7 @@ import type { ImportProblem } from '@learning/core/contract/imports';
 import type { ImportedPerson, PeoplePreview } from '@learning/core/contract/peopleImport';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import { countOf } from '../../services/wording';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
@@ -12,7 +13,7 @@ import { useColumn } from '../ScreenBody';
 import { Text } from '../Text';
 import { Wrap } from '../Wrap';
 import { COLUMN_LABELS } from './ImportColumns';
-import { counted, jobLine, peopleCount } from './wording';
+import { jobLine, peopleCount } from './wording';
 
 const GROUPS = { problems: 'Problems', add: 'To add', change: 'To change', keep: 'Unchanged' };
 type Group = keyof typeof GROUPS;
@@ -65,7 +66,7 @@ export function ImportPreview({ preview }: { preview: PeoplePreview }): ReactEle
   const header = (
     <View className="gap-2">
       {problems.length > 0 && (
-        <Notice tone="warning" title={`${counted(problems.length, 'row')} will be left out`}>
+        <Notice tone="warning" title={`${countOf(problems.length, 'row')} will be left out`}>
           Import the rest now, or correct the file first. Importing a file twice changes nothing.
         </Notice>
       )}

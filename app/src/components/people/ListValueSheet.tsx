@@ -8,6 +8,7 @@ import {
   useRemoveListValueMutation,
   useRenameListValueMutation,
 } from '../../services/PeopleAdminService';
+import { countOf } from '../../services/wording';
 import { Button } from '../Button';
 import { FormError } from '../FormError';
 import { FormTextField } from '../FormFields';
@@ -15,12 +16,12 @@ import { Notice } from '../Notice';
 import { Picker } from '../Picker';
 import { Sheet } from '../Sheet';
 import { showToast } from '../Toast';
-import { counted, peopleCount } from './wording';
+import { peopleCount } from './wording';
 
 export type ListItem = ListUsage['items'][number];
 
 export const usageLine = ({ people, courses }: ListItem): string =>
-  [people > 0 && peopleCount(people), courses > 0 && counted(courses, 'course')]
+  [people > 0 && peopleCount(people), courses > 0 && countOf(courses, 'course')]
     .filter(Boolean)
     .join(' and ');
 

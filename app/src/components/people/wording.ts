@@ -1,17 +1,15 @@
 import type { Role } from '@learning/core/contract/people';
 import type { Person } from '@learning/core/contract/views';
+import { countOf } from '../../services/wording';
 
 export const ROLE_LABELS: Record<Role, string> = {
   learner: 'Learner',
   manager: 'Manager',
-  admin: 'Admin',
+  admin: 'Training admin',
 };
 
 /** An imported person may lack either part. */
 export const jobLine = ({ jobRole, department }: Pick<Person, 'jobRole' | 'department'>): string =>
   [jobRole, department].filter(Boolean).join(' · ');
 
-export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-
-export const peopleCount = (count: number): string => counted(count, 'person', 'people');
+export const peopleCount = (count: number): string => countOf(count, 'person', 'people');

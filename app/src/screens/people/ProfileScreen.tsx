@@ -6,7 +6,6 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PersonHeading } from '../../components/people/PersonHeading';
 import { ProfileForm } from '../../components/people/ProfileForm';
-import { counted } from '../../components/people/wording';
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -18,6 +17,7 @@ import {
   useRemovePhotoMutation,
   useSetPhotoMutation,
 } from '../../services/PeopleService';
+import { countOf } from '../../services/wording';
 
 function PhotoCard({ account }: { account: Account }): ReactElement {
   const [setPhoto] = useSetPhotoMutation();
@@ -91,7 +91,7 @@ function PrivacyCard({ account }: { account: Account }): ReactElement {
       <Row
         icon="cellphone"
         title="Device IDs"
-        subtitle={`An ID and a notification token for each device you are signed in on (${counted(account.deviceCount, 'device')} now).`}
+        subtitle={`An ID and a notification token for each device you are signed in on (${countOf(account.deviceCount, 'device')} now).`}
       />
       <Notice icon="lock">
         Your data is encrypted in transit. Your account and history are company records, and can't

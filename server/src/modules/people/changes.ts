@@ -1,7 +1,7 @@
 import type { UserChanges } from '@learning/core/contract/people';
 import type { Person } from '@learning/core/contract/views';
 import { appLink } from '@learning/core/rules/links';
-import { domainOf } from '@learning/core/rules/people';
+import { canManage, domainOf } from '@learning/core/rules/people';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Member } from '../../platform/http/endpoint';
 import { conflict, forbidden, found, invalid, notFound } from '../../platform/refusals';
@@ -89,9 +89,10 @@ export async function changePerson(
   }
 
   const after = { ...before, ...changes };
+  const wasManager = before.wasManager || (canManage(before) && !canManage(after));
   await tx.db
     .update(users)
-    .set({ ...changes, ...searchColumns(after) })
+    .set({ ...changes, ...searchColumns(after), wasManager })
     .where(eq(users.id, id));
   if (changes.managerId && after.active) {
     await notify(tx, [newReportNotice(changes.managerId, after)]);

@@ -17,8 +17,8 @@ type Listed = User & { managerName: string | null; registered: boolean };
 
 const managers = alias(users, 'manager');
 
-const lacksManager = sql`${users.active} and (${users.managerId} is null
-  or not ${managers.active} or ${managers.role} = 'learner')`;
+const lacksManager = sql`${users.active} and (${users.managerId} is null or ${users.managerId} = any(
+  array(select id from users where was_manager and (not active or role = 'learner'))))`;
 
 const STATUSES = {
   active: eq(users.active, true),
@@ -66,9 +66,8 @@ interface PeopleCounts {
 }
 
 const selectCounts = preparedSql<PeopleCounts>(sql`
-  select count(*) as active, count(*) filter (where registered_at is null) as unregistered,
-    count(*) filter (where manager_id is null
-      or manager_id not in (select id from users where active and role <> 'learner')) as "withoutManager"
+  select count(*) as active, count(*) - count(registered_at) as unregistered,
+    (select count(*) from users where ${lacksManager}) as "withoutManager"
   from users where active`);
 
 export const countPeople = async (scope: Scope): Promise<PeopleCounts> =>

@@ -42,6 +42,8 @@ export const users = pgTable(
     searchText: text().notNull(),
     searchWords: text().array().notNull().default([]),
     imported: boolean().notNull().default(false),
+    /** Stays set after a demotion or deactivation, so that their reports can be found by index. */
+    wasManager: boolean().notNull().default(false),
     /** Null for an imported person who has not yet filled in the form. */
     registeredAt: instant(),
     createdAt: instant().notNull(),
@@ -56,6 +58,15 @@ export const users = pgTable(
     index('users_managers')
       .on(table.searchText, table.id)
       .where(sql`${table.active} and ${table.role} <> 'learner'`),
+    index('users_roles')
+      .on(table.role)
+      .where(sql`${table.role} <> 'learner'`),
+    index('users_deactivated')
+      .on(table.searchText, table.id)
+      .where(sql`not ${table.active}`),
+    index('users_former_managers')
+      .on(table.id)
+      .where(sql`${table.wasManager}`),
     // With a pending list, every search after an import would read through it until a vacuum.
     index('users_words')
       .using('gin', sql`array_to_tsvector(${table.searchWords})`)
