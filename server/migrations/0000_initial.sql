@@ -338,6 +338,7 @@ CREATE TABLE "users" (
 	"search_text" text NOT NULL,
 	"search_words" text[] DEFAULT '{}' NOT NULL,
 	"imported" boolean DEFAULT false NOT NULL,
+	"was_manager" boolean DEFAULT false NOT NULL,
 	"registered_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
@@ -583,6 +584,9 @@ CREATE INDEX "users_department_index" ON "users" USING btree ("department");--> 
 CREATE INDEX "users_job_role_index" ON "users" USING btree ("job_role");--> statement-breakpoint
 CREATE INDEX "users_search_text_id_index" ON "users" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "users_managers" ON "users" USING btree ("search_text","id") WHERE "users"."active" and "users"."role" <> 'learner';--> statement-breakpoint
+CREATE INDEX "users_roles" ON "users" USING btree ("role") WHERE "users"."role" <> 'learner';--> statement-breakpoint
+CREATE INDEX "users_deactivated" ON "users" USING btree ("search_text","id") WHERE not "users"."active";--> statement-breakpoint
+CREATE INDEX "users_former_managers" ON "users" USING btree ("id") WHERE "users"."was_manager";--> statement-breakpoint
 CREATE INDEX "users_words" ON "users" USING gin (array_to_tsvector("search_words")) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "visits_user_id_course_id_at_index" ON "visits" USING btree ("user_id","course_id","at");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_events_user_id_reason_source_id_index" ON "point_events" USING btree ("user_id","reason","source_id");--> statement-breakpoint

@@ -53,6 +53,19 @@ test('a registration during an import of the same person leaves one user', async
   }
 });
 
+test('a sign-in during a deactivation does not come back with the person', async () => {
+  for (let round = 0; round < ROUNDS; round++) {
+    const { id, email } = await hire();
+    const [{ body }] = await Promise.all([
+      company.anonymous.tries.post('/demo/session', { email }),
+      admin.patch(`/users/${id}`, { active: false }),
+    ]);
+    await admin.patch(`/users/${id}`, { active: true });
+    const headers = { authorization: `Bearer ${body.token}` };
+    expect((await company.anonymous.tries.get('/me', undefined, headers)).status).toBe(401);
+  }
+});
+
 test('the last two admins cannot both step down', async () => {
   let remaining = admin;
   for (let round = 0; round < ROUNDS; round++) {

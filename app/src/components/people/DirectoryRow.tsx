@@ -38,7 +38,7 @@ export function DirectoryRow({ person, onSetManager }: Props): ReactElement {
       <Touchable
         aria-label={`${person.name}, ${person.email}`}
         onPress={() => navigation.navigate('AdminPerson', { id: person.id })}
-        className="gap-2.5 lg:flex-1"
+        className="justify-center gap-2.5 lg:flex-1"
       >
         <View className="flex-row items-center gap-3">
           <Avatar name={person.name} url={person.avatarUrl} />

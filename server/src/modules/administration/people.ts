@@ -23,10 +23,13 @@ export const peopleAdministrationModule: ServerModule = {
   endpoints: [
     handle(peopleRoutes.register, ({ scope, caller, body }) =>
       scope.transact(async tx => {
-        const user = await register(tx, caller.identity, body);
+        const { known, user } = await register(tx, caller.identity, body);
         await syncDevices(tx, [user]);
         // A learner who was not here before has no request and decides none.
-        if (user.imported || user.role !== 'learner') {
+        if (
+          user.role !== (known?.role ?? 'learner') ||
+          (known && known.managerId !== user.managerId)
+        ) {
           await rerouteOpenRequests(tx);
         }
         return toUser(tx, user);

@@ -2,6 +2,7 @@ import { and, eq, isNotNull, or } from 'drizzle-orm';
 import type { Identity } from '../../platform/identity';
 import { conflict, forbidden } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
+import { lockLearner } from './members';
 import { lockDirectory } from './reportingLines';
 import { searchColumns } from './search';
 import { type UserRow, users } from './tables';
@@ -49,15 +50,30 @@ export async function matchIdentity(scope: Scope, identity: Identity): Promise<M
   return { person, addressTaken: !!own && !!holder };
 }
 
-/** Claims an imported person, or follows a changed address. Answers the person, if there is one. */
+const needsLinking = ({ person, addressTaken }: Match, identity: Identity): boolean =>
+  !!person &&
+  (!person.issuer || (person.email !== identity.email && identity.emailVerified && !addressTaken));
+
+/**
+ * Claims an imported person, or follows a changed address. Answers the person, if there is one,
+ * locked so that a deactivation cannot miss this sign-in.
+ */
 export async function linkIdentity(tx: Scope, identity: Identity): Promise<UserRow | undefined> {
-  await lockDirectory(tx);
-  const { issuer, subject, email, emailVerified } = identity;
-  const { person, addressTaken } = await matchIdentity(tx, identity);
-  const moved = person?.email !== email && emailVerified && !addressTaken;
-  if (!person || (person.issuer && !moved)) {
+  const seen = await matchIdentity(tx, identity);
+  if (!seen.person) {
+    return undefined;
+  }
+  // An ordinary sign-in must not wait for a long import.
+  if (needsLinking(seen, identity)) {
+    await lockDirectory(tx);
+  }
+  await lockLearner(tx, seen.person.id);
+  const match = await matchIdentity(tx, identity);
+  const { person } = match;
+  if (!person || !needsLinking(match, identity)) {
     return person;
   }
+  const { issuer, subject, email } = identity;
   const changes = { issuer, subject, email, ...searchColumns({ ...person, email }) };
   await tx.db.update(users).set(changes).where(eq(users.id, person.id));
   return { ...person, ...changes };

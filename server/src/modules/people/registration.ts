@@ -12,7 +12,7 @@ import { notify } from '../notifications/notify';
 import { isFirstAdmin, linkIdentity, matchIdentity } from './accounts';
 import { resolveListValue } from './lists';
 import { personColumns, toUser } from './members';
-import { assertMayReportTo, newReportNotice } from './reportingLines';
+import { assertMayReportTo, lockDirectory, newReportNotice } from './reportingLines';
 import { searchColumns } from './search';
 import { type UserRow, users } from './tables';
 
@@ -40,10 +40,11 @@ export async function register(
   tx: Scope,
   identity: Identity,
   form: RegistrationInput,
-): Promise<UserRow> {
+): Promise<{ known: UserRow | undefined; user: UserRow }> {
+  await lockDirectory(tx);
   const known = await linkIdentity(tx, identity);
   if (known?.registeredAt) {
-    return known;
+    return { known, user: known };
   }
   if (!known?.managerId && form.managerId) {
     await assertMayReportTo(tx, known?.id, form.managerId);
@@ -71,5 +72,5 @@ export async function register(
     { userId: user.id, type: 'registered', refId: user.id, title: user.name },
   ]);
   await notify(tx, user.managerId ? [newReportNotice(user.managerId, user)] : []);
-  return user;
+  return { known, user };
 }
