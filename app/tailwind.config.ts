@@ -8,7 +8,8 @@ export default {
   // Components build these names from a tone, where Tailwind's scan cannot see them.
   safelist: Object.keys(colors).flatMap(name => [`text-${name}`, `bg-${name}`]),
   theme: {
-    colors,
+    // Tailwind's reset paints placeholders in gray-400.
+    colors: { ...colors, gray: { 400: colors.hint } },
     screens: { md: '768px', lg: `${DESK_WIDTH}px` },
     fontSize: {
       xs: ['12px', '16px'],

@@ -14,7 +14,7 @@ export interface FieldProps {
 }
 
 export const INPUT_TEXT =
-  'min-h-11 min-w-0 flex-1 px-0 py-2.5 font-sans text-base text-heading web:outline-none web:placeholder:text-hint';
+  'min-h-11 min-w-0 flex-1 px-0 py-2.5 font-sans text-base text-heading web:outline-none';
 
 /** The classes of the box around an input. Padding gives way to a thicker border, so text stays put. */
 export const inputFrame = ({
