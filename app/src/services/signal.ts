@@ -11,7 +11,9 @@ export function createSignal<Value = void>(): Signal<Value> {
     emit: value => listeners.forEach(listener => listener(value)),
     listen: listener => {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
   };
 }

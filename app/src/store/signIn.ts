@@ -41,7 +41,9 @@ async function takeStartedSignIn(): Promise<StartedSignIn | null> {
 export const finishSignIn =
   (returnedTo: string | null): AppThunk<Promise<void>> =>
   async dispatch => {
-    const report = (problem: SignInProblem | null) => void dispatch(signInProblemChanged(problem));
+    const report = (problem: SignInProblem | null) => {
+      dispatch(signInProblemChanged(problem));
+    };
     const started = await takeStartedSignIn();
     if (returnedTo === null) {
       return report(started && CANCELLED);

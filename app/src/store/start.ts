@@ -38,8 +38,8 @@ const restore = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
 export const startApp = (): AppThunk<() => void> => dispatch => {
   const stops = [
     dispatch(watchConnectivity()),
-    tokenRefused.listen(() => void dispatch(endSession({ expired: true }))),
-    clockCorrected.listen(offset => void deviceStorage.set(STORAGE_KEYS.clockOffset, offset)),
+    tokenRefused.listen(() => dispatch(endSession({ expired: true }))),
+    clockCorrected.listen(offset => deviceStorage.set(STORAGE_KEYS.clockOffset, offset)),
   ];
   // If the keychain cannot be read, the person can still sign in afresh.
   void dispatch(restore()).finally(() => dispatch(started()));

@@ -18,7 +18,7 @@ axios.defaults.adapter = config =>
 const NOISE = /not wrapped in act|InteractionManager has been deprecated/;
 for (const level of ['error', 'warn'] as const) {
   const print = console[level];
-  console[level] = (...parts) => void (NOISE.test(String(parts[0])) || print(...parts));
+  console[level] = (...parts) => NOISE.test(String(parts[0])) || print(...parts);
 }
 
 beforeEach(async () => {

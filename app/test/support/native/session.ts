@@ -21,8 +21,8 @@ jest.mock('expo-secure-store', () => {
   const { keychain } = require('../phone');
   return {
     getItemAsync: async (key: string) => keychain.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
-    deleteItemAsync: async (key: string) => void keychain.delete(key),
+    setItemAsync: async (key: string, value: string) => keychain.set(key, value),
+    deleteItemAsync: async (key: string) => keychain.delete(key),
   };
 });
 
