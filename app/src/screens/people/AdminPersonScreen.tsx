@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FormError } from '../../components/FormError';
 import { FormPicker, FormRadioField, FormTextField } from '../../components/FormFields';
-import { LeaveGuard } from '../../components/LeaveGuard';
+import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { AccessCard } from '../../components/people/AccessCard';
 import { ListPicker } from '../../components/people/ListPicker';
@@ -48,7 +47,9 @@ function Editor({ account }: { account: Account }): ReactElement {
   const chosen = useWatch({ control });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
+      submitLabel="Save changes"
       title={TITLE}
       subtitle={name}
       action={
@@ -58,12 +59,6 @@ function Editor({ account }: { account: Account }): ReactElement {
           label="Progress"
           onPress={() => navigation.push('Reports', { userId: id })}
         />
-      }
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label="Save changes" busy={form.busy} onPress={form.submit} />
-        </>
       }
     >
       <Card>
@@ -101,8 +96,7 @@ function Editor({ account }: { account: Account }): ReactElement {
         )}
       </Card>
       <AccessCard account={account} />
-      <LeaveGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 }
 
