@@ -1,12 +1,14 @@
 import * as z from 'zod';
 import { KEY_POLICIES } from '../rules/attempts';
 import { QUESTION_TYPES, type QuestionType } from '../rules/scoring';
-import { instant, requiredText, text, wholeNumber } from './fields';
+import { id, instant, requiredText, text, wholeNumber } from './fields';
+import { importProblemView } from './imports';
 import { route } from './route';
 import { idView, instantView, okView } from './views';
 
 export const MAX_QUESTIONS = 500;
 export const MAX_OPTIONS = 10;
+export const MAX_QUESTION_FILE_BYTES = 2 * 1024 * 1024;
 export const TRUE_FALSE = ['True', 'False'];
 
 export const optionIndexes = z
@@ -120,6 +122,13 @@ export const assessmentView = z.object({
 });
 export type Assessment = z.output<typeof assessmentView>;
 
+const questionImportView = z.object({
+  id: idView,
+  items: z.array(questionView.omit({ id: true }).extend({ row: z.number() })),
+  problems: z.array(importProblemView),
+});
+export type QuestionImport = z.output<typeof questionImportView>;
+
 export const assessmentRoutes = {
   get: route({
     method: 'GET',
@@ -154,5 +163,21 @@ export const assessmentRoutes = {
     summary: 'Remove the assessment. Learners who have finished every module complete the course',
     access: 'admin',
     response: okView,
+  }),
+  previewImport: route({
+    method: 'POST',
+    path: '/imports/questions',
+    summary: 'Read questions from a CSV, xlsx or GIFT file. Nothing changes until it is committed',
+    access: 'admin',
+    query: z.object({ courseId: id.optional() }),
+    upload: { maxBytes: MAX_QUESTION_FILE_BYTES },
+    response: questionImportView,
+  }),
+  importTemplate: route({
+    method: 'GET',
+    path: '/imports/questions/template',
+    summary: 'A CSV file with one question of each type',
+    access: 'admin',
+    produces: 'text/csv',
   }),
 };

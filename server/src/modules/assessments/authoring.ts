@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { AssessmentInput, Question, QuestionInput } from '@learning/core/contract/assessments';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { conflict, found } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
+import { attempts } from '../attempts/tables';
 import { courses } from '../catalog/tables';
 import { assessments, pastEditions } from './tables';
 
@@ -76,4 +77,19 @@ export async function writeAssessment(
 export async function deleteAssessment(tx: Scope, assessment: AssessmentRow): Promise<void> {
   await retireEdition(tx, assessment);
   await tx.db.delete(assessments).where(eq(assessments.id, assessment.id));
+}
+
+export type Edition = Pick<AssessmentRow, 'edition' | 'questions'>;
+
+/** The present questions, and the earlier ones that somebody was asked. */
+export async function readEditions(scope: Scope, assessment: AssessmentRow): Promise<Edition[]> {
+  const asked = scope.db
+    .select({ edition: attempts.edition })
+    .from(attempts)
+    .where(eq(attempts.assessmentId, assessment.id));
+  const past = await scope.db
+    .select()
+    .from(pastEditions)
+    .where(and(eq(pastEditions.assessmentId, assessment.id), inArray(pastEditions.edition, asked)));
+  return [assessment, ...past];
 }
