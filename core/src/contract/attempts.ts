@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ATTEMPT_STATUSES, KEY_POLICIES, LATE_STATES, STAGES } from '../rules/attempts';
 import { POINT_REASONS } from '../rules/points';
 import { optionIndexes, questionView } from './assessments';
-import { id, text } from './fields';
+import { flag, id, text } from './fields';
 import { route } from './route';
 import { idView, instantView, personView } from './views';
 
@@ -124,6 +124,13 @@ export const attemptRoutes = {
     path: '/attempts/:id',
     summary: 'An attempt and, once it has ended, its result. For its learner and for admins',
     access: 'member',
+    query: z.object({
+      /**
+       * For a client that may hold unsent answers. A result that the learner has not been sent is
+       * kept back, with the status `submitted`, until a submit brings those answers and fetches it.
+       */
+      holdResult: flag.default(false),
+    }),
     response: attemptView,
   }),
   saveAnswers: route({

@@ -9,6 +9,7 @@ export const LINK_PATHS = {
   enrollment: 'enrollment/:id',
   approval: 'approval/:id',
   approvals: 'approvals',
+  assessment: 'assessment/:id',
   attempt: 'attempt/:id',
   certificate: 'certificate/:id',
   survey: 'survey/:id',

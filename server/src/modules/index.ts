@@ -1,10 +1,13 @@
 import type { ServerModule } from '../platform/ServerModule';
 import type { Settings } from '../platform/settings';
+import { assessmentAdministrationModule, commitQuestions } from './administration/assessments';
 import { withdrawalModule } from './administration/withdrawal';
 import { approvalsModule } from './approvals/routes';
 import { listAdministrationModule } from './administration/lists';
 import { peopleAdministrationModule } from './administration/people';
 import { commitPeople, peopleImportModule } from './administration/peopleImport';
+import { assessmentsModule } from './assessments/routes';
+import { attemptsModule } from './attempts/routes';
 import { calendarModule } from './calendar/routes';
 import { certificatesModule } from './certificates/routes';
 import { enrollmentsModule } from './enrollments/routes';
@@ -46,10 +49,13 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   withdrawalModule,
   sessionsModule,
   calendarModule,
-  importsModule({ people: commitPeople }),
+  importsModule({ people: commitPeople, questions: commitQuestions }),
   catalogModule,
   progressModule,
   courseAdministrationModule,
+  assessmentsModule,
+  attemptsModule,
+  assessmentAdministrationModule,
   homeModule,
   peopleAdministrationModule,
   peopleImportModule,

@@ -19,15 +19,21 @@ function presentQuestions(attempt: AttemptRecord, withKeys: boolean): AttemptQue
   });
 }
 
+const withoutUnsentResult = (attempt: AttemptRecord): AttemptRecord =>
+  attempt.status === 'in_progress' || attempt.resultSentAt
+    ? attempt
+    : { ...attempt, status: 'submitted', score: null, awards: [], lateState: null };
+
 /** The one place where an attempt's keys can leave the server. */
 export function toAttemptView(
-  attempt: AttemptRecord,
+  stored: AttemptRecord,
   context: LearnerContext,
   viewer: 'learner' | 'reviewer',
 ): Attempt {
+  const attempt = viewer === 'learner' ? withoutUnsentResult(stored) : stored;
   const standing = standingOf(context);
   const showKeys = context.assessment?.showKeys ?? 'after_pass';
-  const ended = attempt.status !== 'in_progress';
+  const ended = attempt.status === 'graded' || attempt.status === 'pending_review';
   const keysShown = viewer === 'reviewer' || (ended && showsKeys(showKeys, standing.stage));
   const tally = ended ? grade(attempt.questions, attempt.answers, attempt.marks) : undefined;
   return {

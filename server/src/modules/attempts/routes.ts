@@ -19,13 +19,15 @@ export const attemptsModule: ServerModule = {
     handle(attemptRoutes.start, ({ scope, user, body }) =>
       startAttempt(scope, user, body.assessmentId),
     ),
-    handle(attemptRoutes.get, ({ scope, user, params }) =>
+    handle(attemptRoutes.get, ({ scope, user, params, query }) =>
       scope.transact(async tx => {
         const learner = user.role === 'admin' ? await findLearner(tx, params.id) : user;
         const attempt = await endIfExpired(tx, await lockAttempt(tx, learner.id, params.id));
-        return learner.id === user.id
-          ? presentAttempt(tx, await markResultSent(tx, attempt), 'learner')
-          : { ...(await presentAttempt(tx, attempt, 'reviewer')), learner };
+        if (learner.id !== user.id) {
+          return { ...(await presentAttempt(tx, attempt, 'reviewer')), learner };
+        }
+        const shown = query.holdResult ? attempt : await markResultSent(tx, attempt);
+        return presentAttempt(tx, shown, 'learner');
       }),
     ),
     handle(attemptRoutes.saveAnswers, async ({ scope, user, params, body }) => {

@@ -1,6 +1,7 @@
 import type { AttemptSummary, Standing } from '@learning/core/contract/attempts';
 import { hasPassed, stageOf } from '@learning/core/rules/attempts';
-import { HOUR, type Instant, shift, toInstant } from '@learning/core/rules/time';
+import { retryAt } from '@learning/core/rules/nomination';
+import { type Instant, toInstant } from '@learning/core/rules/time';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/statements';
 import type { Scope } from '../../platform/scope';
@@ -118,9 +119,6 @@ export function standingOf(context: LearnerContext): Standing {
     modulesLeft,
     certificateId,
     openAttemptId: attempts.find(each => each.status === 'in_progress')?.id ?? null,
-    renominateAt:
-      enrollment?.status === 'failed' && enrollment.endedAt
-        ? shift(enrollment.endedAt, 168 * HOUR)
-        : null,
+    renominateAt: enrollment && retryAt(enrollment),
   };
 }

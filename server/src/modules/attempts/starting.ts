@@ -23,7 +23,10 @@ export async function expireAttempts(scope: Scope): Promise<void> {
     .select({ id: attempts.id, userId: attempts.userId })
     .from(attempts)
     .where(
-      and(eq(attempts.status, 'in_progress'), lte(attempts.deadlineAt, shift(scope.now, -GRACE_MS))),
+      and(
+        eq(attempts.status, 'in_progress'),
+        lte(attempts.deadlineAt, shift(scope.now, -GRACE_MS)),
+      ),
     );
   for (const { id, userId } of due) {
     await expire(scope, userId, id);
@@ -125,7 +128,11 @@ async function openAttempt(tx: Scope, userId: string, context: LearnerContext): 
     deadlineAt: deadlineOf(tx.now, assessment.timeLimitMin, enrollment.extraMinutes),
   });
   const attempt = await readAttempt(tx, found(created).id);
-  return toAttemptView(attempt, { ...context, attempts: [...context.attempts, attempt] }, 'learner');
+  return toAttemptView(
+    attempt,
+    { ...context, attempts: [...context.attempts, attempt] },
+    'learner',
+  );
 }
 
 export async function startAttempt(

@@ -1,8 +1,9 @@
 import gift, { type GIFTQuestion, type TextChoice, type TextFormat } from 'gift-pegjs';
-import { marked } from 'marked';
+import MarkdownIt from 'markdown-it';
 import sanitizeHtml from 'sanitize-html';
 import { type Draft, quote, type Reading } from './draft';
 
+const markdown = new MarkdownIt({ html: true });
 const MAX_BLOCK_LENGTH = 20_000;
 const ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&amp;': '&' };
 const UNSUPPORTED = {
@@ -38,7 +39,7 @@ function plain(rich: TextFormat | null | undefined): string {
   if (rich?.format !== 'html' && rich?.format !== 'markdown') {
     return rich?.text ?? '';
   }
-  const html = rich.format === 'html' ? rich.text : marked.parse(rich.text, { async: false });
+  const html = rich.format === 'html' ? rich.text : markdown.render(rich.text);
   const lines = html.replace(/\s+/g, ' ').replace(/<br\b|<\/(p|li|div|tr|h\d)>/gi, '\n$&');
   return sanitizeHtml(lines, { allowedTags: [] })
     .replace(/&(lt|gt|amp);/g, entity => ENTITIES[entity] ?? entity)

@@ -38,12 +38,36 @@ const TRUTH_WORDS = [
 ];
 
 export const TEMPLATE = {
-  header: ['Type', 'Question', ...LETTERS.slice(0, 4).map(l => `Option ${l}`), 'Correct', 'Explanation'],
+  header: [
+    'Type',
+    'Question',
+    ...LETTERS.slice(0, 4).map(l => `Option ${l}`),
+    'Correct',
+    'Explanation',
+  ],
   rows: [
-    ['single', 'Who hears first of a lost laptop?', 'IT', 'Finance', 'Nobody', '', 'A', 'IT can lock it.'],
+    [
+      'single',
+      'Who hears first of a lost laptop?',
+      'IT',
+      'Finance',
+      'Nobody',
+      '',
+      'A',
+      'IT can lock it.',
+    ],
     ['multi', 'Which are personal data?', 'A name', 'A price', 'An address', 'A logo', 'A, C', ''],
     ['truefalse', 'A password may be shared within a team.', '', '', '', '', 'False', ''],
-    ['short', 'How do you check who a caller is?', '', '', '', '', '', 'Ask for two account details.'],
+    [
+      'short',
+      'How do you check who a caller is?',
+      '',
+      '',
+      '',
+      '',
+      '',
+      'Ask for two account details.',
+    ],
   ],
 };
 
@@ -118,11 +142,20 @@ function readRow(row: number, cell: (field: string) => string): Reading {
 export async function readQuestionSheet(bytes: Buffer): Promise<(() => Reading)[]> {
   const { header, columns, rows } = await readTable(bytes, HEADINGS);
   if (columns.text === undefined) {
-    throw invalid('file', 'No column is headed Question. Download the template to see the columns.');
+    throw invalid(
+      'file',
+      'No column is headed Question. Download the template to see the columns.',
+    );
   }
-  return rows.map(({ number, cells }) => () =>
-    cells.slice(header.cells.length).some(Boolean)
-      ? { row: number, problem: 'This row has more cells than the header. Put quotes around text that holds the separator.' }
-      : readRow(number, field => cells[columns[field] ?? -1] ?? ''),
+  return rows.map(
+    ({ number, cells }) =>
+      () =>
+        cells.slice(header.cells.length).some(Boolean)
+          ? {
+              row: number,
+              problem:
+                'This row has more cells than the header. Put quotes around text that holds the separator.',
+            }
+          : readRow(number, field => cells[columns[field] ?? -1] ?? ''),
   );
 }
