@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../navigation/screens';
 import { useCourseSummariesInfiniteQuery } from '../../services/ReportService';
 import { Card } from '../Card';
+import { STATUS_PILLS } from '../courses/looks';
 import { Divider } from '../Divider';
 import { EmptyState } from '../EmptyState';
 import { PagedList } from '../PagedList';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { courseFigures, STATUS_LOOKS } from './reportWording';
+import { courseFigures } from './reportWording';
 
 export function CourseSummaries({
   userId,
@@ -37,7 +38,7 @@ export function CourseSummaries({
           className="gap-2 pt-2"
           onPress={() => navigation.navigate('CourseReport', { courseId: course.courseId, userId })}
         >
-          <Row title={course.title} trailing={<Pill {...STATUS_LOOKS[course.status]} />} />
+          <Row title={course.title} trailing={<Pill {...STATUS_PILLS[course.status]} />} />
           <Divider />
           <View className="flex-row flex-wrap justify-between gap-2">
             {courseFigures(course).map(({ label, value }) => (

@@ -1,6 +1,5 @@
 import type { ActivityType } from '@learning/core/contract/activity';
 import type { ActivityReport, CourseReport, CourseSummary } from '@learning/core/contract/reports';
-import type { EnrollmentStatus } from '@learning/core/rules/enrollment';
 import type { Tone } from '../../config/theme';
 import { formatDuration } from '../../services/dates';
 import type { IconName } from '../Icon';
@@ -33,15 +32,6 @@ const EVENTS: Record<ActivityType, [label: string, group: keyof typeof GROUPS]> 
   document_shared: ['Shared a document', 'Other'],
   badge_earned: ['Earned a badge', 'Other'],
   reward_redeemed: ['Redeemed a reward', 'Other'],
-};
-
-export const STATUS_LOOKS: Record<EnrollmentStatus, { label: string; tone: Tone }> = {
-  pending_approval: { label: 'Pending approval', tone: 'pending' },
-  rejected: { label: 'Rejected', tone: 'danger' },
-  active: { label: 'In progress', tone: 'brand' },
-  completed: { label: 'Completed', tone: 'success' },
-  failed: { label: 'Failed', tone: 'danger' },
-  withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 };
 
 export interface Figure<Value = string | number> {

@@ -1,12 +1,13 @@
 import type { CourseReport } from '@learning/core/contract/reports';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
+import { STATUS_PILLS } from '../../components/courses/looks';
 import { Pill } from '../../components/Pill';
 import { QueryView } from '../../components/QueryView';
 import { Bars } from '../../components/reports/Bars';
 import { ExportButton } from '../../components/reports/ExportButton';
 import type { PrintedReport } from '../../components/reports/reportPage';
-import { courseFigures, resultLook, STATUS_LOOKS } from '../../components/reports/reportWording';
+import { courseFigures, resultLook } from '../../components/reports/reportWording';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -25,7 +26,7 @@ const doneLabel = (done: boolean): string => (done ? 'Done' : 'Not done');
 
 const printed = (report: CourseReport, dates: DateFormats): PrintedReport => ({
   title: 'Course report',
-  about: `${report.title} · ${STATUS_LOOKS[report.status].label}`,
+  about: `${report.title} · ${STATUS_PILLS[report.status].label}`,
   person: report.person,
   figures: courseFigures(report),
   tables: [
@@ -97,7 +98,7 @@ export default function CourseReportScreen({
               <Row
                 icon="school"
                 title={report.title}
-                trailing={<Pill {...STATUS_LOOKS[report.status]} />}
+                trailing={<Pill {...STATUS_PILLS[report.status]} />}
               />
             </Card>
             <Wrap>
