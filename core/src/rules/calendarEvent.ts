@@ -44,3 +44,9 @@ const CONTENT = ['title', 'startAt', 'endAt', 'location', 'url'] as const;
 
 export const sameEvent = (a: CalendarEvent, b: CalendarEvent): boolean =>
   CONTENT.every(key => a[key] === b[key]);
+
+export const isDueDate = ({ kind }: Pick<CalendarItem, 'kind'>): boolean =>
+  kind === 'assessment' || kind === 'course';
+
+export const isOverdue = (item: Pick<CalendarItem, 'kind' | 'startAt'>, now: Instant): boolean =>
+  isDueDate(item) && item.startAt < now;

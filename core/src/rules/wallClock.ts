@@ -34,3 +34,7 @@ export const zoneLabel = (zone: string): string =>
 /** "Fri 8 Jan, 10:00 London time", for text that outlives the day it was written on. */
 export const spellMoment = (at: Instant, zone: string): string =>
   `${moment.tz(at, zone).format('ddd D MMM, HH:mm')} ${zoneLabel(zone)}`;
+
+/** Whether clocks in two zones read differently at that moment. */
+export const clocksDiffer = (at: Instant, zone: string, other: string): boolean =>
+  toWallClock(at, zone) !== toWallClock(at, other);

@@ -2,8 +2,8 @@ import type { CalendarItem, CalendarQuery } from '@learning/core/contract/calend
 import { id, instant } from '@learning/core/contract/fields';
 import type { Page } from '@learning/core/contract/views';
 import { appLink } from '@learning/core/rules/links';
+import { addDays, startOfDay } from '@learning/core/rules/month';
 import { DAY, HOUR, type Instant, msBetween, shift } from '@learning/core/rules/time';
-import moment from 'moment-timezone';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Member } from '../../platform/http/endpoint';
@@ -53,11 +53,7 @@ export const nextCalendarItems = (
 function rangeOf(scope: Scope, user: Member, query: CalendarQuery): { from: Instant; to: Instant } {
   const zone = user.timeZone ?? scope.settings.TIME_ZONE;
   const read = (bound: string, daysLater: number) =>
-    bound.includes('T')
-      ? bound
-      : moment
-          .tz(moment.utc(bound).add(daysLater, 'days').format('YYYY-MM-DD'), zone)
-          .toISOString();
+    bound.includes('T') ? bound : startOfDay(addDays(bound, daysLater), zone);
   const from = query.from ? read(query.from, 0) : shift(scope.now, -DAY);
   const to = query.to ? read(query.to, 1) : shift(from, YEAR);
   if (to <= from) {

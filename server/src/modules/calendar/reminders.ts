@@ -1,12 +1,13 @@
 import type { CalendarKind } from '@learning/core/contract/calendar';
-import { KIND_LABELS, placeOf } from '@learning/core/rules/calendarEvent';
 import { appLink } from '@learning/core/rules/links';
 import {
   currentSessionReminder,
   DUE_LEAD,
+  isLastCall,
   nextSessionReminder,
+  reminderWords,
 } from '@learning/core/rules/reminders';
-import { MINUTE, msBetween, shift } from '@learning/core/rules/time';
+import { shift } from '@learning/core/rules/time';
 import { eq, lte, sql } from 'drizzle-orm';
 import { isoText, preparedSql } from '../../platform/database/statements';
 import type { Scope } from '../../platform/scope';
@@ -32,18 +33,17 @@ async function remindOfNextSession(tx: Scope): Promise<boolean> {
   const { id, startAt } = session;
   const moment = currentSessionReminder(startAt, tx.now);
   if (moment) {
-    const soon = msBetween(moment, startAt) <= 15 * MINUTE;
+    const subject = { ...session, kind: 'session' as const };
     const spell = momentSpeller();
     await notify(
       tx,
       (await participantsOf(tx, [id], moment)).map(person => ({
         userId: person.id,
         kind: 'session_reminder',
-        title: `${soon ? 'Starting soon' : 'Coming up'}: ${session.title}`,
-        body: `${spell(startAt, person.timeZone ?? session.timeZone)} · ${placeOf(session)}`,
+        ...reminderWords(subject, moment, spell(startAt, person.timeZone ?? session.timeZone)),
         link: appLink('session', id),
         onceKey: `reminder:${id}:${startAt}:${moment}`,
-        mail: !soon,
+        mail: !isLastCall(startAt, moment),
       })),
     );
   }
@@ -66,7 +66,7 @@ interface Due {
   kind: CalendarKind;
   courseId: string;
   title: string;
-  dueAt: string;
+  startAt: string;
   onceKey: string;
 }
 
@@ -76,7 +76,7 @@ const horizon = sql`${sql.placeholder('horizon')}::timestamptz`;
 // Someone who began the course after the reminder's moment does not get it.
 const findUnreminded = preparedSql<Due>(sql`
   select users.id as "userId", users.time_zone as "timeZone", due.kind, due.course_id as "courseId",
-    courses.title, ${isoText(sql`due.due_at`)} as "dueAt", once.key as "onceKey"
+    courses.title, ${isoText(sql`due.due_at`)} as "startAt", once.key as "onceKey"
   from (${dueDates(sql`${effectiveDueAt} > ${now} and ${effectiveDueAt} <= ${horizon}`)}) due
   join users on users.id = due.user_id and users.active
   join courses on courses.id = due.course_id,
@@ -92,8 +92,11 @@ export async function remindOfDueDates(scope: Scope): Promise<void> {
     dues.map(due => ({
       userId: due.userId,
       kind: 'due_reminder',
-      title: `${KIND_LABELS[due.kind]}: ${due.title}`,
-      body: `Finish by ${spell(due.dueAt, due.timeZone ?? scope.settings.TIME_ZONE)}.`,
+      ...reminderWords(
+        { ...due, type: null, roomName: null },
+        scope.now,
+        spell(due.startAt, due.timeZone ?? scope.settings.TIME_ZONE),
+      ),
       link: appLink('course', due.courseId),
       onceKey: due.onceKey,
       mail: true,
