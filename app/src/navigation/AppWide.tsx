@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { SyncBanner } from '../components/SyncBanner';
 import { pushChannel } from '../device/pushChannel';
+import { useDeviceSync } from '../hooks/useDeviceSync';
 import { useOnline, useUser } from '../hooks/useSession';
 import { useMeQuery } from '../services/ShellService';
 import { openLink } from './links';
@@ -13,5 +14,6 @@ export function AppWide(): ReactNode {
   useMeQuery();
   useEffect(() => (online ? preloadScreens(role) : undefined), [role, online]);
   useEffect(() => pushChannel.onOpen(message => openLink(message.link)), []);
+  useDeviceSync();
   return <SyncBanner />;
 }

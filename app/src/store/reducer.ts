@@ -7,9 +7,16 @@ import {
 import { api } from '../services/api';
 import { connectivitySlice } from './connectivitySlice';
 import { queueSlice } from './queueSlice';
+import { deviceCalendarSlice } from './deviceCalendarSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
 
-const combined = combineSlices(api, sessionSlice, connectivitySlice, queueSlice);
+const combined = combineSlices(
+  api,
+  deviceCalendarSlice,
+  sessionSlice,
+  connectivitySlice,
+  queueSlice,
+);
 
 export type RootState = ReturnType<typeof combined>;
 export type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;

@@ -3,9 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn } from '../../config/classNames';
 import { useDates } from '../../hooks/useTime';
+import { countOf } from '../../services/wording';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { counted, KIND_LOOKS } from './itemLooks';
+import { KIND_LOOKS } from './itemLooks';
 import { KindMarker } from './KindMarker';
 
 const MAX_TITLES = 2;
@@ -62,7 +63,7 @@ export const DayCell = memo(function DayCell({
   const label = [
     dates.longDay(day),
     today && 'today',
-    items.length > 0 && counted(items.length, 'activity', 'activities'),
+    items.length > 0 && countOf(items.length, 'activity', 'activities'),
   ];
   const quietInk = outside ? 'hint' : 'heading';
   return (

@@ -11,6 +11,7 @@ import {
 } from '../../hooks/useCalendar';
 import { useDates, useTimeZone } from '../../hooks/useTime';
 import { itemsOf } from '../../services/endpoints';
+import { countOf } from '../../services/wording';
 import { Card } from '../Card';
 import { ErrorState } from '../ErrorState';
 import { Notice } from '../Notice';
@@ -19,7 +20,6 @@ import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { ItemCard } from './ItemCard';
-import { counted } from './itemLooks';
 import { MonthGrid } from './MonthGrid';
 import { CalendarFootnote, StaleNotice } from './SyncNotes';
 
@@ -96,7 +96,7 @@ export function MonthView({
           <MonthGrid day={day} today={dates.dayKey(now)} byDay={byDay} onSelect={onSelect} />
           <Section
             title={dates.longDay(day)}
-            note={items.length > 0 ? counted(items.length, 'activity', 'activities') : undefined}
+            note={items.length > 0 ? countOf(items.length, 'activity', 'activities') : undefined}
             className="pt-1"
           />
         </View>

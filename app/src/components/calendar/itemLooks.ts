@@ -5,6 +5,7 @@ import { attendanceWindow } from '@learning/core/rules/sessions';
 import type { Instant } from '@learning/core/rules/time';
 import type { Tone } from '../../config/theme';
 import { formatDuration } from '../../services/dates';
+import { countOf } from '../../services/wording';
 import type { IconName } from '../Icon';
 import type { PillProps } from '../Pill';
 
@@ -32,9 +33,6 @@ export const TYPE_LOOKS: Record<SessionType, { label: string; icon: IconName }> 
 export const iconOf = ({ kind, type }: CalendarItem): IconName =>
   type ? TYPE_LOOKS[type].icon : KIND_LOOKS[kind].icon;
 
-export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-
 export const dotted = (...parts: (string | null | false | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
@@ -46,7 +44,7 @@ export function describeItem({
   timeLimitMin,
   questionCount,
 }: CalendarItem): string {
-  const questions = questionCount !== null && counted(questionCount, 'question');
+  const questions = questionCount !== null && countOf(questionCount, 'question');
   switch (kind) {
     case 'session':
       return type === 'virtual' ? 'Virtual session' : dotted('In person', roomName);
@@ -70,7 +68,7 @@ export function describeCrowd({ count, names }: Crowd, shown = names.length): st
 
 export const seatsPill = (seatsLeft: number): PillProps =>
   seatsLeft > 0
-    ? { label: `${counted(seatsLeft, 'seat')} left`, tone: 'info' }
+    ? { label: `${countOf(seatsLeft, 'seat')} left`, tone: 'info' }
     : { label: 'Full', tone: 'neutral' };
 
 export const isOpenNow = (item: CalendarItem, now: Instant): boolean =>

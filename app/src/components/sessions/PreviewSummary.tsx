@@ -2,7 +2,8 @@ import type { DoubleBooking, SessionPreview } from '@learning/core/contract/sess
 import { zoneLabel } from '@learning/core/rules/wallClock';
 import type { ReactElement } from 'react';
 import { useDates } from '../../hooks/useTime';
-import { counted, describeCrowd } from '../calendar/itemLooks';
+import { describeCrowd } from '../calendar/itemLooks';
+import { countOf } from '../../services/wording';
 import { Inset } from '../Inset';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -31,7 +32,7 @@ export function PreviewSummary({
     <>
       <Inset>
         <Text variant="strong">
-          {counted(dates.length, 'date')}, in {zoneLabel(timeZone)}
+          {countOf(dates.length, 'date')}, in {zoneLabel(timeZone)}
         </Text>
         <Text>{lines.join('\n')}</Text>
       </Inset>
@@ -46,7 +47,7 @@ export function PreviewSummary({
         </Notice>
       )}
       {told.count > 0 && (
-        <Notice icon="bell" title={`${counted(told.count, 'person', 'people')} will be told`}>
+        <Notice icon="bell" title={`${countOf(told.count, 'person', 'people')} will be told`}>
           {describeCrowd(told)}
         </Notice>
       )}

@@ -7,7 +7,8 @@ import { useDates, useTimeZone } from '../../hooks/useTime';
 import { useVenueTime } from '../../hooks/useVenueTime';
 import { useAppNavigation } from '../../navigation/screens';
 import { formatDuration } from '../../services/dates';
-import { counted, dotted, TYPE_LOOKS } from '../calendar/itemLooks';
+import { dotted, TYPE_LOOKS } from '../calendar/itemLooks';
+import { countOf } from '../../services/wording';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 
@@ -52,7 +53,7 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
         <Row
           icon="seat"
           title={
-            seatsLeft > 0 ? `${seatsLeft} of ${counted(capacity, 'seat')} left` : 'No seats left'
+            seatsLeft > 0 ? `${seatsLeft} of ${countOf(capacity, 'seat')} left` : 'No seats left'
           }
           subtitle={dotted(seating, waiting > 0 && `${waiting} on the waitlist`)}
         />

@@ -9,6 +9,7 @@ import { WithCourse } from '../../components/courses/WithCourse';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { CourseSessions } from '../../components/sessions/CourseSessions';
 import { useCourseProgress } from '../../hooks/useCourseProgress';
 import { useUser } from '../../hooks/useSession';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -26,12 +27,23 @@ function Detail({ course, reviews }: { course: CourseDetail; reviews: Review[] }
     <Screen
       title="Course"
       onRefresh={() => dispatch(refreshShown())}
-      action={isAdmin && <IconButton icon="pencil" label="Edit course" onPress={() => navigation.navigate('CourseEditor', { id })} />}
+      action={
+        isAdmin && (
+          <IconButton
+            icon="pencil"
+            label="Edit course"
+            onPress={() => navigation.navigate('CourseEditor', { id })}
+          />
+        )
+      }
       footer={hasNextStep(view) && <NextStep {...view} />}
     >
-      {isAdmin && !course.published && <Notice icon="eye-off">This draft is not in the catalog.</Notice>}
+      {isAdmin && !course.published && (
+        <Notice icon="eye-off">This draft is not in the catalog.</Notice>
+      )}
       <CourseSummary {...view} />
       <CourseContents {...view} />
+      <CourseSessions courseId={course.id} />
       <CourseReviews course={course} reviews={reviews} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { MAX_PHOTO_BYTES, type Account } from '@learning/core/contract/people';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { FeedCard } from '../../components/calendar/FeedCard';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PersonHeading } from '../../components/people/PersonHeading';
@@ -111,6 +112,7 @@ export default function ProfileScreen(): ReactElement {
             <PhotoCard account={account} />
             <JobCard account={account} />
             <ProfileForm account={account} />
+            <FeedCard />
             <PrivacyCard account={account} />
           </>
         )}
