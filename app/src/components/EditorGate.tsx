@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useFreshOnce } from '../hooks/useFreshOnce';
 import { visibleData, type QueryResult } from '../types/query';
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
@@ -6,22 +7,20 @@ import { Screen } from './Screen';
 interface Props<Data> {
   /** Of the screen that shows until the record has loaded. */
   title: string;
-  query: QueryResult<Data>;
+  query: QueryResult<Data> & { fulfilledTimeStamp?: number };
   children: (data: Data) => ReactElement;
 }
 
 /** Opens an editor on a fresh copy of its record, and keeps it open whatever later refreshes bring. */
 export function EditorGate<Data>({ title, query, children }: Props<Data>): ReactElement {
-  const [loaded, setLoaded] = useState<Data>();
-  // The first render can hold a cached answer whose refresh has not begun.
-  const [asked, setAsked] = useState(false);
-  const fresh = asked && !query.isFetching && !query.error ? visibleData(query) : undefined;
-  useEffect(() => setAsked(true), []);
-  if (loaded === undefined && fresh !== undefined) setLoaded(fresh);
+  const fresh = useFreshOnce(query);
+  const data = visibleData(fresh);
+  const [loaded, setLoaded] = useState(data);
+  if (loaded === undefined && data !== undefined) setLoaded(data);
 
   return loaded === undefined ? (
     <Screen title={title}>
-      <QueryView query={{ ...query, currentData: undefined }}>{() => null}</QueryView>
+      <QueryView query={fresh}>{() => null}</QueryView>
     </Screen>
   ) : (
     children(loaded)
