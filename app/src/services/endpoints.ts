@@ -103,8 +103,8 @@ function buildersOver(build: EndpointBuilder<BaseQuery, TagType, 'api'>): Builde
           getNextPageParam: page => (page as Page<unknown>).nextCursor,
         },
         query: ({ queryArg, pageParam }) => {
-          const { params, query } = partsOf(queryArg);
-          return { route, parts: { params, query: { ...query, cursor: pageParam } } };
+          const parts = partsOf(queryArg);
+          return { route, parts: { ...parts, query: { ...parts.query, cursor: pageParam } } };
         },
       }),
     mutation: <R extends Route>(route: R, options?: WriteOptions<R>) =>

@@ -32,6 +32,9 @@ export const verdictInput = z
   );
 export type Verdict = z.output<typeof verdictInput>;
 
+export const REQUEST_LISTS = ['waiting', 'decided', 'open'] as const;
+export type RequestList = (typeof REQUEST_LISTS)[number];
+
 const requestsQuery = searchQuery.extend({ courseId: id.optional() });
 export type RequestsQuery = z.output<typeof requestsQuery>;
 
@@ -142,6 +145,14 @@ export const approvalRoutes = {
     summary: "Counts of the caller's waiting requests and decisions",
     access: 'member',
     response: approvalSummaryView,
+  }),
+  courses: route({
+    method: 'GET',
+    path: '/approvals/courses',
+    summary: 'The courses that occur in a list of requests, for its filter',
+    access: 'member',
+    query: z.object({ among: z.enum(REQUEST_LISTS).default('waiting') }),
+    response: pageView(z.object({ id: idView, title: z.string() })),
   }),
   get: route({
     method: 'GET',

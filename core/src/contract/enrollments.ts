@@ -26,6 +26,7 @@ export const myCourseView = enrollmentView.extend({
 export type MyCourse = z.output<typeof myCourseView>;
 
 export const nominationView = z.object({
+  title: z.string(),
   /** The caller's latest enrollment in the course. */
   enrollment: enrollmentDetailView.nullable(),
   /** Why a nomination would be refused now. */

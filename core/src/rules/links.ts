@@ -10,6 +10,7 @@ export const LINK_PATHS = {
   approval: 'approval/:id',
   approvals: 'approvals',
   assessment: 'assessment/:id',
+  delegations: 'delegations',
   attempt: 'attempt/:id',
   certificate: 'certificate/:id',
   survey: 'survey/:id',

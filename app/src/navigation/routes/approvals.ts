@@ -5,14 +5,28 @@ export const approvalScreens = {
   Approvals: screen({
     path: LINK_PATHS.approvals,
     title: 'Approvals',
+    load: () => import('../../screens/approvals/ApprovalsScreen'),
   }),
   ApprovalDetail: screen<{ id: string }>({
     path: LINK_PATHS.approval,
     title: 'Nomination',
+    load: () => import('../../screens/approvals/ApprovalDetailScreen'),
   }),
   EnrollmentDetail: screen<{ id: string }>({
     path: LINK_PATHS.enrollment,
     title: 'My nomination',
+    load: () => import('../../screens/approvals/EnrollmentDetailScreen'),
+  }),
+  Delegations: screen({
+    path: LINK_PATHS.delegations,
+    title: 'Delegation',
+    load: () => import('../../screens/approvals/DelegationsScreen'),
+  }),
+  NominateTeam: screen<{ courseId: string }>({
+    path: 'nominate/:courseId',
+    title: 'Nominate my team',
+    access: 'manager',
+    load: () => import('../../screens/approvals/NominateTeamScreen'),
   }),
   WorkflowEditor: screen<{ courseId: string }>({
     path: 'admin/workflow/:courseId',
@@ -22,7 +36,7 @@ export const approvalScreens = {
   AssignCourse: screen<{ courseId: string }>({
     path: 'assign/:courseId',
     title: 'Assign course',
-    access: 'manager',
+    access: 'admin',
   }),
   AdminRequests: screen({
     path: LINK_PATHS.adminRequests,

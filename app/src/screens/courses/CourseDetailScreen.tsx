@@ -1,6 +1,7 @@
 import type { CourseDetail } from '@learning/core/contract/courses';
 import type { Review } from '@learning/core/contract/reviews';
 import type { ReactElement } from 'react';
+import { NominationPanel } from '../../components/approvals/NominationPanel';
 import { CourseContents } from '../../components/courses/CourseContents';
 import { CourseReviews, useLatestReviews } from '../../components/courses/CourseReviews';
 import { CourseSummary } from '../../components/courses/CourseSummary';
@@ -15,6 +16,7 @@ import { useUser } from '../../hooks/useSession';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/screens';
 import { refreshShown } from '../../services/api';
+import { useNominationQuery } from '../../services/EnrollmentService';
 
 function Detail({ course, reviews }: { course: CourseDetail; reviews: Review[] }): ReactElement {
   const navigation = useAppNavigation();
@@ -42,6 +44,7 @@ function Detail({ course, reviews }: { course: CourseDetail; reviews: Review[] }
         <Notice icon="eye-off">This draft is not in the catalog.</Notice>
       )}
       <CourseSummary {...view} />
+      <NominationPanel courseId={id} />
       <CourseContents {...view} />
       <CourseSessions courseId={course.id} />
       <CourseReviews course={course} reviews={reviews} />
@@ -51,6 +54,8 @@ function Detail({ course, reviews }: { course: CourseDetail; reviews: Review[] }
 
 export default function CourseDetailScreen({ id }: { id: string }): ReactElement {
   const reviews = useLatestReviews(id);
+  // Started beside the course, so that the panel does not wait for it.
+  useNominationQuery({ params: { id } });
   return (
     <WithCourse id={id} title="Course">
       {course => <Detail course={course} reviews={reviews} />}

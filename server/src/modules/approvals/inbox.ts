@@ -1,6 +1,11 @@
-import type { Decided, RequestsQuery, Waiting } from '@learning/core/contract/approvals';
+import type {
+  Decided,
+  RequestList,
+  RequestsQuery,
+  Waiting,
+} from '@learning/core/contract/approvals';
 import type { Page } from '@learning/core/contract/views';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { likePatterns } from '../../platform/database/search';
@@ -100,3 +105,22 @@ export async function summarize(scope: Scope, viewer: Viewer): Promise<Summary> 
   const [row] = await selectSummary(scope, { viewerId: viewer.id, now: scope.now });
   return found(row);
 }
+
+const coursesAmong = (requests: SQL) =>
+  preparedSql<{ id: string; title: string }>(sql`
+    with recursive ${principals}
+    select id, title from courses where id in (select course_id from ${requests} r) order by title`);
+
+const SELECT_COURSES = {
+  waiting: coursesAmong(inbox),
+  decided: coursesAmong(sql`(
+    select course_id from ${decisions} d join approval_requests on approval_requests.id = d.enrollment_id)`),
+  open: coursesAmong(sql`(select course_id from approval_requests where open)`),
+};
+
+export const listCourses = (
+  scope: Scope,
+  viewer: Viewer,
+  among: RequestList,
+): Promise<{ id: string; title: string }[]> =>
+  SELECT_COURSES[among](scope, { viewerId: viewer.id, now: scope.now });

@@ -1,20 +1,27 @@
-import { approvalRoutes } from '@learning/core/contract/approvals';
+import { approvalRoutes, oversightRoutes } from '@learning/core/contract/approvals';
+import { delegationRoutes } from '@learning/core/contract/delegations';
 import { workflowRoutes } from '@learning/core/contract/workflows';
 import { numberSteps, stepsInForce } from '@learning/core/rules/approval';
 import { eq } from 'drizzle-orm';
+import { sendCsv } from '../../platform/csv';
 import { wholePage } from '../../platform/database/paging';
 import { handle } from '../../platform/http/endpoint';
-import { found } from '../../platform/refusals';
+import { forbidden, found } from '../../platform/refusals';
 import type { ServerModule } from '../../platform/ServerModule';
 import { users } from '../people/tables';
 import { approvalDetail } from './approvalDetail';
 import { decide } from './decide';
+import { createDelegation, endDelegation, listDelegations } from './delegations';
 import { enrollmentDetail } from './enrollmentDetail';
-import { listDecided, listWaiting, summarize } from './inbox';
+import { listCourses, listDecided, listWaiting, summarize } from './inbox';
+import { keepRequestsMoving } from './keepMoving';
+import { listOpen, LOG_HEADER, logRows, readOverview, reassign } from './oversight';
 import { planSteps } from './plannedSteps';
+import { approvalPeriods } from './tables';
 import { readWorkflow, saveWorkflow } from './workflows';
 
 export const approvalsModule: ServerModule = {
+  timedWork: [keepRequestsMoving],
   endpoints: [
     handle(approvalRoutes.decide, async ({ scope, user, params: { id }, body }) => {
       const refusal = (await decide(scope, user, [{ id, step: body.step }], body)).get(id);
@@ -38,6 +45,36 @@ export const approvalsModule: ServerModule = {
     handle(approvalRoutes.decided, ({ scope, user, query }) => listDecided(scope, user, query)),
     handle(approvalRoutes.summary, ({ scope, user }) => summarize(scope, user)),
     handle(approvalRoutes.get, ({ scope, user, params }) => approvalDetail(scope, user, params.id)),
+    handle(approvalRoutes.courses, async ({ scope, user, query: { among } }) => {
+      if (among === 'open' && user.role !== 'admin') {
+        throw forbidden('Only an admin sees every open request.');
+      }
+      return wholePage(await listCourses(scope, user, among));
+    }),
+
+    handle(delegationRoutes.list, ({ scope, user, query }) => listDelegations(scope, user, query)),
+    handle(delegationRoutes.create, ({ scope, user, body }) => createDelegation(scope, user, body)),
+    handle(delegationRoutes.end, async ({ scope, user, params }) => {
+      await endDelegation(scope, user, params.id);
+      return { ok: true as const };
+    }),
+
+    handle(oversightRoutes.open, ({ scope, query }) => listOpen(scope, query)),
+    handle(oversightRoutes.overview, ({ scope }) => readOverview(scope)),
+    handle(oversightRoutes.reassign, async ({ scope, user, params: { id }, body }) => {
+      await reassign(scope, user, id, body);
+      return enrollmentDetail(scope, user, id);
+    }),
+    handle(oversightRoutes.setPeriods, async ({ scope, body }) => {
+      await scope.db
+        .insert(approvalPeriods)
+        .values(body)
+        .onConflictDoUpdate({ target: approvalPeriods.only, set: body });
+      return body;
+    }),
+    handle(oversightRoutes.exportLog, async ({ scope, query, reply }) =>
+      sendCsv(reply, 'decision-log.csv', LOG_HEADER, await logRows(scope, query)),
+    ),
 
     handle(workflowRoutes.get, ({ scope, params }) => readWorkflow(scope, params.id)),
     handle(workflowRoutes.save, ({ scope, user, params, body }) =>

@@ -1,16 +1,17 @@
 import type { Enrollment } from '@learning/core/contract/enrollmentView';
 import type { Instant } from '@learning/core/rules/time';
 import type { Member } from '../../platform/http/endpoint';
-import { conflict, found, invalid, notFound } from '../../platform/refusals';
+import { conflict, found, invalid } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
 import { recordActivity } from '../activity/recordActivity';
+import { resumeKeptWork } from '../approvals/closeRequests';
 import { applyVerdict } from '../approvals/decide';
 import { lockForRouting } from '../approvals/locks';
 import { holderNotices, learnerNotice } from '../approvals/notices';
 import { openRequest } from '../approvals/routing';
 import { type Notice, notify } from '../notifications/notify';
 import { createEnrollments, reloadEnrollment } from './createEnrollments';
-import { isVisible, obstacleFor, readStandings, showMoment, type Standing } from './standings';
+import { obstacleFor, showMoment, type Standing, visibleStanding } from './standings';
 
 export interface Wishes {
   note?: string | null;
@@ -28,7 +29,7 @@ export const dueSentence = (scope: Scope, dueAt: Instant | null | undefined): st
 
 /**
  * Nominates someone whose standing allows it. The caller holds `lockForRouting` and sends the
- * notices, so that a nomination of many people reaches an approver as one.
+ * notices.
  */
 export async function placeNomination(
   tx: Scope,
@@ -50,8 +51,12 @@ export async function placeNomination(
   await recordActivity(tx, [{ userId, type: 'nominated', refId: courseId, title }]);
   const held = steps.length > 0 ? await openRequest(tx, enrollment.id, steps) : [];
   let notices = holderNotices('approval_requested', held);
+  const resumed = steps.length === 0 && standing.latest !== null;
+  if (resumed) {
+    await resumeKeptWork(tx, [enrollment]);
+  }
   if (!byManager) {
-    return { enrollment, notices };
+    return { enrollment: resumed ? await reloadEnrollment(tx, standing) : enrollment, notices };
   }
 
   if (held.some(request => request.holderIds.includes(nominator.id))) {
@@ -80,10 +85,7 @@ export const nominate = (
   scope.transact(async tx => {
     assertDueLater(tx, wishes.dueAt);
     await lockForRouting(tx, [userId]);
-    const [standing] = await readStandings(tx, courseId, [userId]);
-    if (!standing || !isVisible(standing, nominator)) {
-      throw notFound();
-    }
+    const standing = await visibleStanding(tx, courseId, nominator, userId);
     const obstacle = obstacleFor(tx, standing, nominator);
     if (obstacle) {
       throw conflict(obstacle.code, obstacle.message);

@@ -1,13 +1,17 @@
 import { enrollmentRoutes } from '@learning/core/contract/enrollments';
+import { wholePage } from '../../platform/database/paging';
 import { handle } from '../../platform/http/endpoint';
-import { forbidden, invalid, notFound } from '../../platform/refusals';
+import { forbidden, invalid } from '../../platform/refusals';
 import type { ServerModule } from '../../platform/ServerModule';
 import { enrollmentDetail } from '../approvals/enrollmentDetail';
 import { planSteps } from '../approvals/plannedSteps';
-import { assertMaySee, isAbove } from '../people/members';
+import { assertMaySee } from '../people/members';
+import { assignCourse } from './assign';
+import { audienceOf, previewAssignment } from './assignees';
 import { listMyCourses } from './myCourses';
 import { nominate } from './nominate';
-import { isVisible, obstacleFor, readStandings } from './standings';
+import { obstacleFor, visibleStanding } from './standings';
+import { listCandidates, nominateTeam, NOT_IN_TEAM, teamAmong } from './team';
 
 export const enrollmentsModule: ServerModule = {
   endpoints: [
@@ -16,8 +20,8 @@ export const enrollmentsModule: ServerModule = {
       if (userId === user.id && body.dueAt) {
         throw invalid('dueAt', 'Only a manager or an admin sets a due date.');
       }
-      if (userId !== user.id && !(await isAbove(scope, user.id, userId))) {
-        throw forbidden('You can nominate only yourself and people in your team.');
+      if (userId !== user.id && (await teamAmong(scope, user, [userId])).length === 0) {
+        throw forbidden(NOT_IN_TEAM);
       }
       return nominate(scope, user, { ...body, userId });
     }),
@@ -30,10 +34,7 @@ export const enrollmentsModule: ServerModule = {
       enrollmentDetail(scope, user, params.id),
     ),
     handle(enrollmentRoutes.nomination, async ({ scope, user, params }) => {
-      const [standing] = await readStandings(scope, params.id, [user.id]);
-      if (!standing || !isVisible(standing, user)) {
-        throw notFound();
-      }
+      const standing = await visibleStanding(scope, params.id, user);
       return {
         ...standing,
         enrollment: standing.latest && (await enrollmentDetail(scope, user, standing.latest.id)),
@@ -42,5 +43,17 @@ export const enrollmentsModule: ServerModule = {
         mayNominateOthers: standing.published && user.role !== 'learner',
       };
     }),
+    handle(enrollmentRoutes.candidates, ({ scope, user, params, query }) =>
+      listCandidates(scope, user, params.id, query),
+    ),
+    handle(enrollmentRoutes.nominateTeam, async ({ scope, user, params, body }) =>
+      wholePage(await nominateTeam(scope, user, params.id, body)),
+    ),
+    handle(enrollmentRoutes.previewAssignment, async ({ scope, user, params, query, body }) =>
+      previewAssignment(scope, await audienceOf(scope, user, params.id, body), query),
+    ),
+    handle(enrollmentRoutes.assign, ({ scope, user, params, body }) =>
+      assignCourse(scope, user, params.id, body),
+    ),
   ],
 };

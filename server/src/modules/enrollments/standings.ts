@@ -11,6 +11,7 @@ import { sql } from 'drizzle-orm';
 import moment from 'moment-timezone';
 import { preparedSql } from '../../platform/database/statements';
 import type { Member } from '../../platform/http/endpoint';
+import { notFound } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
 
 export type Latest = KeptWork & Pick<Enrollment, 'id' | 'status' | 'source' | 'endedAt' | 'dueAt'>;
@@ -26,7 +27,7 @@ export interface Standing extends NominationFacts {
 }
 
 /** The latest enrollment of `learner` in the course `c`, for `readLatest`. */
-export const latestJson = sql`(
+const latestJson = sql`(
   select json_build_object('id', e.id, 'status', e.status, 'source', e.source,
     'endedAt', e.ended_at, 'dueAt', e.due_at, 'progressPct', e.progress_pct,
     'completedModuleIds', e.completed_module_ids, 'attemptRound', e.attempt_round,
@@ -35,7 +36,7 @@ export const latestJson = sql`(
 
 const orNull = (value: string | null): Instant | null => value && toInstant(value);
 
-export const readLatest = (latest: Latest | null): Latest | null =>
+const readLatest = (latest: Latest | null): Latest | null =>
   latest && { ...latest, endedAt: orNull(latest.endedAt), dueAt: orNull(latest.dueAt) };
 
 // A prerequisite that is no longer published cannot be taken, so it does not block.
@@ -72,8 +73,18 @@ export async function readStandings(
 }
 
 /** Drafts are hidden from all but admins and the people who joined while they were published. */
-export const isVisible = (standing: Standing, viewer: Member): boolean =>
-  standing.published || standing.latest !== null || viewer.role === 'admin';
+export async function visibleStanding(
+  scope: Scope,
+  courseId: string,
+  viewer: Member,
+  userId = viewer.id,
+): Promise<Standing> {
+  const [standing] = await readStandings(scope, courseId, [userId]);
+  if (!standing || !(standing.published || standing.latest || viewer.role === 'admin')) {
+    throw notFound();
+  }
+  return standing;
+}
 
 /** "13 January 2027 at 09:00 GMT", in the reader's zone or else the company's. */
 export const showMoment = (scope: Scope, at: Instant, timeZone?: string | null): string =>
