@@ -98,7 +98,7 @@ describe('what is on it', () => {
     const survey = await admin.post('/surveys', {
       title: 'Winter survey',
       closesAt,
-      questions: [{ type: 'text', text: 'How was it?' }],
+      questions: [{ type: 'short', text: 'How was it?' }],
     });
     expect(await itemsOf(learner, `to=${inDays(-10)}`)).toMatchObject([
       { kind: 'survey', startAt: closesAt, questionCount: 1, link: `app://survey/${survey.id}` },

@@ -3,6 +3,7 @@ import { KIND_LABELS } from '@learning/core/rules/calendarEvent';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import type { CalendarFilter } from '../../hooks/useCalendar';
+import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { useUser } from '../../hooks/useSession';
 import { Chip } from '../Chip';
 import { FilterChip } from '../FilterChip';
@@ -17,6 +18,17 @@ const VIEWS: { view: CalendarView; label: string }[] = [
   { view: 'bookable', label: 'Open to book' },
   { view: 'team', label: 'My team' },
 ];
+
+function PersonFilter({ filter, onChange }: Props): ReactElement {
+  return (
+    <FilterChip
+      label="Person"
+      value={filter.userId ?? null}
+      onChange={userId => onChange({ ...filter, userId: userId ?? undefined })}
+      {...usePeopleOptions({ among: 'below' })}
+    />
+  );
+}
 
 export function CalendarFilters({ filter, onChange }: Props): ReactElement {
   const { role } = useUser();
@@ -36,6 +48,7 @@ export function CalendarFilters({ filter, onChange }: Props): ReactElement {
           onPress={() => onChange({ view, kind: null })}
         />
       ))}
+      {filter.view === 'team' && <PersonFilter filter={filter} onChange={onChange} />}
       {filter.view !== 'bookable' && (
         <FilterChip
           label="Kind"

@@ -1,6 +1,6 @@
 import { userChanges, type Account } from '@learning/core/contract/people';
-import moment from 'moment-timezone';
 import type { ReactElement } from 'react';
+import { ZONE_OPTIONS, zoneName } from '../../config/timeZones';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { deviceTimeZone } from '../../services/dates';
 import { Button } from '../Button';
@@ -8,17 +8,6 @@ import { Card } from '../Card';
 import { FormError } from '../FormError';
 import { FormPicker, FormSwitchField, FormTextField } from '../FormFields';
 import { LeaveGuard } from '../LeaveGuard';
-
-const spaced = (zone: string): string => zone.replaceAll('_', ' ');
-
-const ZONES = moment.tz
-  .names()
-  .filter(
-    zone =>
-      zone === 'UTC' ||
-      /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//.test(zone),
-  )
-  .map(zone => ({ value: zone, label: spaced(zone) }));
 
 const schema = userChanges.pick({ name: true, timeZone: true, wantsMail: true });
 
@@ -42,8 +31,8 @@ export function ProfileForm({ account }: { account: Account }): ReactElement {
         name="timeZone"
         label="Time zone"
         hint="Sessions and due dates are shown in this zone."
-        options={ZONES}
-        noneLabel={`This device's (${spaced(deviceTimeZone())})`}
+        options={ZONE_OPTIONS}
+        noneLabel={`This device's (${zoneName(deviceTimeZone())})`}
       />
       <FormSwitchField
         control={control}

@@ -28,6 +28,7 @@ export const sessionScreens = {
     path: 'admin/session/:id/roster',
     title: 'Roster',
     access: 'admin',
+    load: () => import('../../screens/sessions/RosterScreen'),
   }),
   AdminSessions: screen({
     path: 'admin/sessions',
@@ -40,5 +41,6 @@ export const sessionScreens = {
     path: 'admin/session/:id?',
     title: 'Session editor',
     access: 'admin',
+    load: () => import('../../screens/sessions/SessionEditorScreen'),
   }),
 };

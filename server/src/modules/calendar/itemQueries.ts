@@ -100,7 +100,7 @@ export const findBookable = page([
 ]);
 
 /** Of the people in `team`, called `t`, those who have the session `s` on their calendar. */
-export const takesSession = sql`(
+const takesSession = sql`(
   t.id = s.host_id
   or t.id in (select user_id from bookings where session_id = s.id and status = 'booked')
   or (not s.booking_required and (s.course_id is null or t.id in (

@@ -1,10 +1,12 @@
 import { calendarRoutes } from '@learning/core/contract/calendar';
+import { wholePage } from '../../platform/database/paging';
 import { attachment } from '../../platform/http/attachment';
 import { handle } from '../../platform/http/endpoint';
 import type { ServerModule } from '../../platform/ServerModule';
 import { listCalendar } from './calendarItems';
 import { createFeed, eventFile, feedState, readFeed, revokeFeed } from './feed';
 import { remindOfDueDates, remindOfSessions } from './reminders';
+import { requestClashes } from './requestClashes';
 
 const ICALENDAR = 'text/calendar; charset=utf-8';
 
@@ -15,6 +17,9 @@ export const calendarModule: ServerModule = {
       const file = await eventFile(scope, user.id, params.id);
       return attachment(reply, 'event.ics', ICALENDAR).send(file);
     }),
+    handle(calendarRoutes.requestClashes, async ({ scope, user, params }) =>
+      wholePage(await requestClashes(scope, user, params.id)),
+    ),
     handle(calendarRoutes.feed, ({ scope, user }) => feedState(scope, user.id)),
     handle(calendarRoutes.createFeed, ({ scope, user }) => createFeed(scope, user.id)),
     handle(calendarRoutes.revokeFeed, async ({ scope, user }) => {
