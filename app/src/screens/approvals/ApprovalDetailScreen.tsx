@@ -7,6 +7,7 @@ import type { RequestAtStep } from '../../components/approvals/RequestRecap';
 import { RequestSummary } from '../../components/approvals/RequestSummary';
 import { WithdrawButton } from '../../components/approvals/WithdrawButton';
 import { Button } from '../../components/Button';
+import { RequestClashes } from '../../components/calendar/RequestClashes';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useUser } from '../../hooks/useSession';
@@ -40,6 +41,7 @@ export default function ApprovalDetailScreen({ id }: { id: string }): ReactEleme
           <>
             <RequestSummary enrollment={request} />
             {request.userId !== user.id && <LearnerBackground request={request} />}
+            {open && request.userId !== user.id && <RequestClashes enrollmentId={request.id} />}
             {open && user.role === 'admin' && (
               <Button
                 label="Reassign"
