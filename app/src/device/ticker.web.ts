@@ -1,0 +1,4 @@
+export function startTicker(tick: () => void, intervalMs: number): () => void {
+  const timer = setInterval(tick, intervalMs);
+  return () => clearInterval(timer);
+}

@@ -1,0 +1,11 @@
+import { jest } from '@jest/globals';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
+
+// The library's own JavaScript runs, over a stand-in for its native side.
+NativeModules.RNBackgroundTimer = {
+  setTimeout: jest.fn((id: number, ms: number) => {
+    setTimeout(() => DeviceEventEmitter.emit('backgroundTimer.timeout', id), ms);
+  }),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
