@@ -1,6 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const buildPdfViewer = require('./pdfViewer/build');
+
+// Here, so that every way of bundling the app has it, Xcode's and Gradle's too.
+buildPdfViewer();
 
 const config = getDefaultConfig(__dirname);
 

@@ -20,7 +20,8 @@ function pathFor(name: string): string {
 
 const uriOf = (path: string): string => `file://${encodeURI(path)}`;
 
-const download = ({ url, name }: ServerFile): Promise<string> =>
+/** Fetches a file into the cache, and answers its path. */
+export const download = ({ url, name }: ServerFile): Promise<string> =>
   fetchFile(url, async (address, headers) => {
     const reply = await BlobUtil.config({ path: pathFor(name) }).fetch('GET', address, headers);
     const { status, headers: replyHeaders } = reply.info();

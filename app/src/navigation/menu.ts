@@ -27,6 +27,7 @@ const GROUPS: MenuGroup[] = [
       { screen: 'MyCourses', icon: 'school' },
       { screen: 'Calendar', icon: 'calendar-month' },
       { screen: 'Certificates', icon: 'certificate' },
+      { screen: 'Downloads', icon: 'download' },
     ],
   },
   {

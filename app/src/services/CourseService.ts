@@ -1,6 +1,4 @@
 import { courseRoutes } from '@learning/core/contract/courses';
-import { moduleRoutes } from '@learning/core/contract/modules';
-import { progressRoutes } from '@learning/core/contract/progress';
 import { reviewRoutes } from '@learning/core/contract/reviews';
 import { addEndpoints } from './endpoints';
 
@@ -12,8 +10,6 @@ export const courseApi = addEndpoints(({ query, paged, mutation }) => ({
     provides: ({ params }) => [{ type: 'Course', id: params.id }, 'Enrollment', 'Assessment'],
     offline: true,
   }),
-  underWay: query(progressRoutes.underWay, { provides: ['Enrollment'] }),
-  lesson: query(moduleRoutes.get),
   reviews: paged(reviewRoutes.list, { provides: ['Review'] }),
   saveReview: mutation(reviewRoutes.save, { invalidates: ['Review', 'Course'] }),
   hideReview: mutation(reviewRoutes.hide, { invalidates: ['Review', 'Course'] }),
@@ -23,8 +19,6 @@ export const {
   useCatalogInfiniteQuery,
   useCourseSearchInfiniteQuery,
   useCourseQuery,
-  useUnderWayQuery,
-  useLessonQuery,
   useReviewsInfiniteQuery,
   useSaveReviewMutation,
   useHideReviewMutation,

@@ -1,5 +1,7 @@
 // Modules that `listen` to the app's events, and so must load at start rather than with a screen.
 import './offlineCache';
 import './refresh';
+import './downloads';
+import './keptCourses';
 import './learning';
 import './queue';

@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { connectivitySlice } from './connectivitySlice';
+import { downloadsSlice } from './downloadsSlice';
 import { queueSlice } from './queueSlice';
 import { deviceCalendarSlice } from './deviceCalendarSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
@@ -16,6 +17,7 @@ const combined = combineSlices(
   sessionSlice,
   connectivitySlice,
   queueSlice,
+  downloadsSlice,
 );
 
 export type RootState = ReturnType<typeof combined>;

@@ -1,31 +1,35 @@
-import type { Module } from '@learning/core/contract/modules';
 import type { ReactElement, RefObject } from 'react';
-import { View } from 'react-native';
-import { Card } from '../Card';
-import { Pill } from '../Pill';
+import { Linking } from 'react-native';
+import { Button } from '../Button';
 import { ScreenBody } from '../ScreenBody';
 import { Text } from '../Text';
-import { LessonText } from './LessonText';
+import { FileLesson } from './FileLesson';
+import { LessonNotes, type LessonProps } from './LessonNotes';
 
-// The Player's code is fetched while the app idles, and lessons must then open offline.
-LessonText.preload();
-
-interface Props {
-  module: Module;
-  done: boolean;
-  position: RefObject<number>;
-}
-
-export function LessonContent({ module, done }: Props): ReactElement {
+export function LessonContent({
+  position,
+  ...lesson
+}: LessonProps & { position: RefObject<number> }): ReactElement {
+  const { file, contentUrl } = lesson.module;
+  if (file) return <FileLesson key={file.id} {...lesson} file={file} position={position} />;
   return (
     <ScreenBody>
-      <Card className="gap-1 md:p-8">
-        <View className="gap-2">
-          {done && <Pill label="Completed" tone="success" icon="check" />}
-          <Text variant="headline" level={2}>{module.title}</Text>
-        </View>
-        {!!module.body && <LessonText html={module.body} />}
-      </Card>
+      <LessonNotes {...lesson}>
+        {!!contentUrl && (
+          <>
+            <Text
+              tone="secondary"
+              numberOfLines={3}
+            >{`This lesson is on another site: ${contentUrl}`}</Text>
+            <Button
+              variant="secondary"
+              icon="open-in-new"
+              label="Open the lesson"
+              onPress={() => Linking.openURL(contentUrl)}
+            />
+          </>
+        )}
+      </LessonNotes>
     </ScreenBody>
   );
 }

@@ -27,6 +27,11 @@ export const courseScreens = {
     title: 'Reviews',
     load: () => import('../../screens/courses/ReviewsScreen'),
   }),
+  Downloads: screen({
+    path: 'downloads',
+    title: 'Downloads',
+    load: () => import('../../screens/courses/DownloadsScreen'),
+  }),
   Certificates: screen({
     path: 'certificates',
     title: 'Certificates',

@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useColumn } from '../../components/ScreenBody';
 import { AssessmentRow } from '../../components/courses/AssessmentRow';
+import { DownloadCard } from '../../components/courses/DownloadCard';
 import { ModuleRow } from '../../components/courses/ModuleRow';
 import { hasNextStep, NextStep } from '../../components/courses/NextStep';
 import { ProgressLine } from '../../components/courses/ProgressLine';
@@ -19,12 +20,20 @@ interface Props {
 }
 
 function Standing({ course, progress: { mode, allDone } }: Props): ReactElement | null {
-  if (mode === 'preview') return <Notice icon="eye">This is what learners see. Nothing you do here is recorded.</Notice>;
-  if (mode === 'revisiting') return <Notice tone="success" icon="check-decagram" title="You completed this course">Your certificate is ready, and the modules stay open to you.</Notice>;
+  if (mode === 'preview')
+    return <Notice icon="eye">This is what learners see. Nothing you do here is recorded.</Notice>;
+  if (mode === 'revisiting')
+    return (
+      <Notice tone="success" icon="check-decagram" title="You completed this course">
+        Your certificate is ready, and the modules stay open to you.
+      </Notice>
+    );
   if (!allDone || course.enrollment?.status !== 'active') return null;
   return (
     <Notice tone="success" title="All modules done">
-      {course.assessment ? 'The final assessment is unlocked.' : 'Your certificate will be issued once this has synced.'}
+      {course.assessment
+        ? 'The final assessment is unlocked.'
+        : 'Your certificate will be issued once this has synced.'}
     </Notice>
   );
 }
@@ -41,10 +50,20 @@ function ModuleList({ course, progress }: Props): ReactElement {
       className="flex-1 web:-outline-offset-2"
       contentContainerClassName={`${useColumn()} gap-2 py-3`}
       ListHeaderComponent={<Standing course={course} progress={progress} />}
-      ListEmptyComponent={<EmptyState icon="book-open-page-variant" title="No modules yet" hint="They appear here once the course has some." />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="book-open-page-variant"
+          title="No modules yet"
+          hint="They appear here once the course has some."
+        />
+      }
       renderItem={({ item }) => (
         <Card className="p-3">
-          <ModuleRow module={item} progress={progress} onOpen={moduleId => navigation.push('Player', { courseId: course.id, moduleId })} />
+          <ModuleRow
+            module={item}
+            progress={progress}
+            onOpen={moduleId => navigation.push('Player', { courseId: course.id, moduleId })}
+          />
         </Card>
       )}
       ListFooterComponent={
@@ -54,6 +73,7 @@ function ModuleList({ course, progress }: Props): ReactElement {
               <AssessmentRow course={course} progress={progress} />
             </Card>
           )}
+          {progress.mode !== 'preview' && <DownloadCard course={course} />}
         </View>
       }
     />
@@ -67,7 +87,11 @@ export function ModulesScreen(view: Props): ReactElement {
       title={course.title}
       subtitle="Modules"
       scroll={false}
-      below={progress.mode !== 'preview' && <ProgressLine progress={progress} total={course.modules.length} />}
+      below={
+        progress.mode !== 'preview' && (
+          <ProgressLine progress={progress} total={course.modules.length} />
+        )
+      }
       footer={hasNextStep(view) && <NextStep {...view} />}
     >
       <ModuleList {...view} />
