@@ -20,6 +20,9 @@ const UNCOMPILED = [
   'immer',
   'gifted-charts-core',
   '@native-html',
+  '@jsamr',
+  'stringify-entities',
+  'character-entities',
 ];
 
 const project = platform => ({

@@ -2,7 +2,7 @@ import { beforeEach } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
-import { keychain, network } from './phone';
+import { disk, keychain, network } from './phone';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -11,7 +11,7 @@ axios.defaults.proxy = false;
 // The phone reaches the test's own server and nothing else.
 axios.defaults.adapter = config =>
   network.connected && config.url?.startsWith(`${process.env.TEST_SERVER_URL}/`)
-    ? overHttp(config)
+    ? (network.relay?.(config, overHttp) ?? overHttp(config))
     : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
 
 // A real server answers when it will, outside any `act`. The drawer's warning is its own to mend.
@@ -23,6 +23,8 @@ for (const level of ['error', 'warn'] as const) {
 
 beforeEach(async () => {
   keychain.clear();
+  disk.clear();
   network.connected = true;
+  network.relay = undefined;
   await AsyncStorage.clear();
 });

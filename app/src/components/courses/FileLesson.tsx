@@ -37,7 +37,12 @@ function ViewerBar({
       {!!module.body && (
         <Button compact variant="soft" label="Notes" onPress={() => setReading(true)} />
       )}
-      <IconButton icon="open-in-new" label="Open in another app" onPress={onHandOver} />
+      <IconButton
+        variant="raised"
+        icon="open-in-new"
+        label="Open in another app"
+        onPress={onHandOver}
+      />
       <Sheet visible={reading} title={module.title} onClose={() => setReading(false)}>
         <LessonText html={module.body ?? ''} />
       </Sheet>

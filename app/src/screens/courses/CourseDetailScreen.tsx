@@ -1,14 +1,15 @@
-import type { CourseDetail } from '@learning/core/contract/courses';
-import type { Review } from '@learning/core/contract/reviews';
+import { mayReadLessons } from '@learning/core/rules/progress';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { NominationPanel } from '../../components/approvals/NominationPanel';
 import { CourseContents } from '../../components/courses/CourseContents';
 import { CourseReviews, useLatestReviews } from '../../components/courses/CourseReviews';
 import { CourseSummary } from '../../components/courses/CourseSummary';
+import { DownloadCard } from '../../components/courses/DownloadCard';
 import { hasNextStep, NextStep } from '../../components/courses/NextStep';
-import { WithCourse } from '../../components/courses/WithCourse';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { CourseSessions } from '../../components/sessions/CourseSessions';
 import { useCourseProgress } from '../../hooks/useCourseProgress';
@@ -16,21 +17,26 @@ import { useUser } from '../../hooks/useSession';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/screens';
 import { refreshShown } from '../../services/api';
-import { useNominationQuery } from '../../services/EnrollmentService';
+import { useCourseQuery } from '../../services/CourseService';
+import { visibleData } from '../../types/query';
 
-function Detail({ course, reviews }: { course: CourseDetail; reviews: Review[] }): ReactElement {
+export default function CourseDetailScreen({ id }: { id: string }): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const isAdmin = useUser().role === 'admin';
-  const view = { course, progress: useCourseProgress(course) };
-  const { id } = course;
+  const query = useCourseQuery({ params: { id } });
+  const reviews = useLatestReviews(id);
+  const course = visibleData(query);
+  const progress = useCourseProgress(course);
+  const view = course && { course, progress };
 
   return (
     <Screen
       title="Course"
       onRefresh={() => dispatch(refreshShown())}
       action={
-        isAdmin && (
+        isAdmin &&
+        course && (
           <IconButton
             icon="pencil"
             label="Edit course"
@@ -38,27 +44,22 @@ function Detail({ course, reviews }: { course: CourseDetail; reviews: Review[] }
           />
         )
       }
-      footer={hasNextStep(view) && <NextStep {...view} />}
+      footer={view && hasNextStep(view) && <NextStep {...view} />}
     >
-      {isAdmin && !course.published && (
+      {isAdmin && course?.published === false && (
         <Notice icon="eye-off">This draft is not in the catalog.</Notice>
       )}
-      <CourseSummary {...view} />
-      <NominationPanel courseId={id} />
-      <CourseContents {...view} />
-      <CourseSessions courseId={course.id} />
-      <CourseReviews course={course} reviews={reviews} />
+      <QueryView query={query}>
+        {loaded => <CourseSummary course={loaded} progress={progress} />}
+      </QueryView>
+      {/* Mounted before the course arrives, so that the parts that fetch do so alongside it. */}
+      <View className={course ? 'gap-3' : 'hidden'}>
+        <NominationPanel courseId={id} />
+        {view && <CourseContents {...view} />}
+        {course && mayReadLessons(course.enrollment?.status) && <DownloadCard course={course} />}
+        <CourseSessions courseId={id} />
+        {course && <CourseReviews course={course} reviews={reviews} />}
+      </View>
     </Screen>
-  );
-}
-
-export default function CourseDetailScreen({ id }: { id: string }): ReactElement {
-  const reviews = useLatestReviews(id);
-  // Started beside the course, so that the panel does not wait for it.
-  useNominationQuery({ params: { id } });
-  return (
-    <WithCourse id={id} title="Course">
-      {course => <Detail course={course} reviews={reviews} />}
-    </WithCourse>
   );
 }

@@ -1,7 +1,7 @@
 import type { CourseDetail } from '@learning/core/contract/courses';
 import type { Module } from '@learning/core/contract/modules';
 import { nextUnfinished } from '@learning/core/rules/progress';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CourseProgress } from '../../hooks/useCourseProgress';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -23,18 +23,27 @@ interface Props {
   onGo: (moduleId?: string) => void;
 }
 
+/** A lesson's button appears under the finger that opened the lesson, so it sits out a double tap. */
+function useJustOpened(moduleId: string): boolean {
+  const [settledId, setSettledId] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledId(moduleId), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [moduleId]);
+  return settledId !== moduleId;
+}
+
 export function LessonScreen({ course, module, progress, onGo }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { modules } = course;
   const { mode, completedModuleIds } = progress;
+  const justOpened = useJustOpened(module.id);
   const index = modules.indexOf(module);
   const [previous, next] = [modules[index - 1], modules[index + 1]];
 
   async function complete(): Promise<void> {
     await dispatch(markComplete(module));
     onGo(nextUnfinished(modules, [...completedModuleIds, module.id], module.id)?.id);
-    // The button now belongs to the next module, so it stays busy until a double tap has passed.
-    await new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
   }
 
   return (
@@ -46,14 +55,37 @@ export function LessonScreen({ course, module, progress, onGo }: Props): ReactEl
       below={mode === 'learning' && <ProgressLine progress={progress} total={modules.length} />}
       footer={
         <View className="flex-row items-center gap-2">
-          <IconButton icon="chevron-left" label="Previous module" className="h-12 w-12" disabled={!previous} onPress={() => onGo(previous?.id)} />
+          <IconButton
+            icon="chevron-left"
+            label="Previous module"
+            className="h-12 w-12"
+            disabled={!previous}
+            onPress={() => onGo(previous?.id)}
+          />
           {mode === 'learning' && !completedModuleIds.includes(module.id) ? (
             <>
-              <Button className="flex-1" icon="check" label="Mark complete" onPress={complete} />
-              <IconButton icon="chevron-right" label="Skip to the next module" className="h-12 w-12" disabled={!next} onPress={() => onGo(next?.id)} />
+              <Button
+                className="flex-1 opacity-100"
+                disabled={justOpened}
+                icon="check"
+                label="Mark complete"
+                onPress={complete}
+              />
+              <IconButton
+                icon="chevron-right"
+                label="Skip to the next module"
+                className="h-12 w-12"
+                disabled={!next}
+                onPress={() => onGo(next?.id)}
+              />
             </>
           ) : (
-            <Button className="flex-1" label={next ? 'Next module' : 'Finish'} iconAfter={next && 'chevron-right'} onPress={() => onGo(next?.id)} />
+            <Button
+              className="flex-1"
+              label={next ? 'Next module' : 'Finish'}
+              iconAfter={next && 'chevron-right'}
+              onPress={() => onGo(next?.id)}
+            />
           )}
         </View>
       }
@@ -66,6 +98,16 @@ export function LessonScreen({ course, module, progress, onGo }: Props): ReactEl
 function Visit({ module, progress }: Pick<Props, 'module' | 'progress'>): ReactElement {
   const { leftOff, mode, completedModuleIds } = progress;
   const position = useRef(leftOff?.moduleId === module.id ? (leftOff.positionSec ?? 0) : 0);
-  useVisit({ courseId: mode === 'preview' ? undefined : module.courseId, moduleId: module.id, position });
-  return <LessonContent module={module} done={completedModuleIds.includes(module.id)} position={position} />;
+  useVisit({
+    courseId: mode === 'preview' ? undefined : module.courseId,
+    moduleId: module.id,
+    position,
+  });
+  return (
+    <LessonContent
+      module={module}
+      done={completedModuleIds.includes(module.id)}
+      position={position}
+    />
+  );
 }

@@ -11,11 +11,4 @@ jest.mock('@react-native-documents/picker', () => ({
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
-jest.mock('react-native-blob-util', () => ({
-  config: jest.fn(),
-  fs: {
-    dirs: { CacheDir: '/cache', DocumentDir: '/documents' },
-    exists: jest.fn(async () => false),
-    unlink: jest.fn(async () => {}),
-  },
-}));
+jest.mock('react-native-blob-util', () => require('../blobUtil').blobUtil);
