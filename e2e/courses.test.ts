@@ -108,17 +108,21 @@ test('check 12: a module completed offline survives a restart and syncs on recon
     moduleCount: 2,
     title: 'Écrire dans le train',
   });
-  const page = await openApp(company, { as: learner, path: '/catalog' });
-  await tap(page, /^Écrire dans le train/);
-  await tap(page, 'Start course');
-  await see(page, 'Lesson 1');
+  const page = await openApp(company, { as: learner, path: '/', serviceWorkers: 'allow' });
+  // Nothing is opened first: the app saves its files, the catalog and enrolled courses while idle.
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.waitForFunction(
+    id => Object.keys(localStorage).some(key => key.includes(id)),
+    course.id,
+  );
 
   await setOnline(page, false);
+  await page.goto(`/course/${course.id}`);
+  await tap(page, 'Start course');
+  await see(page, 'Lesson 1');
   await tap(page, 'Mark complete');
   await see(page, 'Lesson 2', '50%', '1 change waiting to sync');
   await screenshot(page, 'player-offline');
-  await blockApi(page);
-  await setOnline(page, true);
   await page.goto('/catalog');
   await fill(page, 'Search courses', 'ECRIRE');
   await see(page, /^1 course$/);
@@ -127,8 +131,6 @@ test('check 12: a module completed offline survives a restart and syncs on recon
   await see(page, 'Lesson 2', '50%', '1 change waiting to sync');
   expect(await progress()).toBe(0);
 
-  await setOnline(page, false);
-  await blockApi(page, false);
   await setOnline(page, true);
   await gone(page, 'waiting to sync');
   expect(await progress()).toBe(50);

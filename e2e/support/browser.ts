@@ -95,6 +95,8 @@ export async function openApp(
     viewport: desk ? DESK : PHONE,
     timezoneId: timeZone,
     locale: 'en-GB',
+    // It would fetch the whole app for each test, and hide requests from `page.route`.
+    serviceWorkers: 'block',
     ...options,
   });
   context.setDefaultTimeout(PATIENCE);

@@ -3,6 +3,7 @@ import { progressRoutes } from '@learning/core/contract/progress';
 import { mayReadLessons } from '@learning/core/rules/progress';
 import { HOUR, SECOND } from '@learning/core/rules/time';
 import { isAnyOf } from '@reduxjs/toolkit';
+import { keepAppFiles } from '../device/appFiles';
 import { lessonStore } from '../device/lessonStore';
 import { toApiError } from '../services/apiError';
 import { callRoute } from '../services/client';
@@ -70,6 +71,7 @@ listen({
       return;
     }
     await delay(IDLE_AFTER);
+    keepAppFiles().catch(ignore);
     const ifOld = { subscribe: false, forceRefetch: HOUR / SECOND };
     await pause(dispatch(catalog.initiate(WHOLE_CATALOG, ifOld)));
     const underWay = await pause(callRoute(progressRoutes.underWay, {}).catch(ignore));
