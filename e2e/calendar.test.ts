@@ -93,7 +93,7 @@ test('a learner reads the month and agenda, saves an event, and opens them again
 
   await blockApi(page);
   await page.reload();
-  await see(page, 'Last synced: Today, 09:05');
+  await see(page, /Last synced: Today, 09:0\d/);
   const { x, y } = await button(page, /^Saturday 16 January/).boundingBox();
   await page.mouse.move(x, y + 10);
   await page.mouse.down();

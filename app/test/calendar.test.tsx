@@ -82,7 +82,7 @@ test('one calendar entry and two reminders follow a session through a move and a
   await waitFor(() => expect(ringsBefore(link, startAt)).toEqual([]));
 });
 
-test('a tapped reminder opens its session from a cold start, a message shows, and sign-out clears the rest', async () => {
+test('a tapped reminder opens its session, also from a cold start; a message shows, and sign-out clears the rest', async () => {
   const { learner, session, link } = await givenBooking(3 * DAY);
   notificationCentre.lastResponse = { notification: { request: { content: { data: { link } } } } };
   await renderApp({ as: learner });
@@ -91,6 +91,11 @@ test('a tapped reminder opens its session from a cold start, a message shows, an
 
   await act(async () => messageArrived.emit({ title: 'Starting soon', body: 'In the yard', link }));
   await screen.findByText('Starting soon. In the yard');
+
+  await tap('Back');
+  const notification = { request: { content: { data: { link } } } };
+  await act(async () => notificationCentre.tapped.forEach(listener => listener({ notification })));
+  await screen.findByText('Scan the code in the room to check in');
 
   await tap('Back');
   await tap('Open menu');

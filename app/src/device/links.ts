@@ -1,9 +1,11 @@
 import { Linking } from 'react-native';
+import { launchingReminderLink } from './reminders';
 
 let kept: string | null = null;
 
 /** The link that started the app. */
-export const launchLink = (): Promise<string | null> => Linking.getInitialURL();
+export const launchLink = async (): Promise<string | null> =>
+  launchingReminderLink() ?? Linking.getInitialURL();
 
 /** Sets where the navigator will open, for when it is not mounted yet. Null is Home. */
 export function keepLink(link: string | null): void {

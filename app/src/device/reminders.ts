@@ -20,14 +20,19 @@ const toMessage = ({ request: { content } }: Notifications.Notification): PushMe
   link: String(content.data?.link ?? ''),
 });
 
-function open(response: Notifications.NotificationResponse | null): void {
-  if (response) {
-    Notifications.clearLastNotificationResponse();
-    messageOpened.emit(toMessage(response.notification));
-  }
+/** The phone would otherwise offer the same tap again at the next start. */
+function taken({ notification }: Notifications.NotificationResponse): PushMessage {
+  Notifications.clearLastNotificationResponse();
+  return toMessage(notification);
 }
 
-/** Passes the phone's notifications to the push channel, first the one that started the app. */
+/** The link of the reminder whose tap started the app, which is before anything can listen. */
+export function launchingReminderLink(): string | null {
+  const response = Notifications.getLastNotificationResponse();
+  return response && taken(response).link;
+}
+
+/** Passes the phone's notifications to the push channel. */
 export function forwardNotifications(): () => void {
   Notifications.setNotificationHandler({
     // In the foreground the app shows the message itself.
@@ -40,9 +45,8 @@ export function forwardNotifications(): () => void {
   });
   const subscriptions = [
     Notifications.addNotificationReceivedListener(each => messageArrived.emit(toMessage(each))),
-    Notifications.addNotificationResponseReceivedListener(open),
+    Notifications.addNotificationResponseReceivedListener(tap => messageOpened.emit(taken(tap))),
   ];
-  open(Notifications.getLastNotificationResponse());
   return () => subscriptions.forEach(subscription => subscription.remove());
 }
 

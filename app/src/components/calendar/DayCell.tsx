@@ -74,7 +74,7 @@ export const DayCell = memo(function DayCell({
       onPress={() => onSelect(day)}
       className={cn(
         'min-w-0 flex-1 items-center gap-1',
-        roomy ? 'min-h-[104px] border-t border-hairline p-0.5 pt-1' : 'min-h-[52px]',
+        roomy ? 'min-h-[68px] border-t border-hairline p-0.5 pt-1' : 'min-h-[52px]',
       )}
     >
       <View

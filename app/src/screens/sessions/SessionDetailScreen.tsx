@@ -43,13 +43,15 @@ function useStanding({ session, now }: Props) {
     !hosting &&
     !session.attendedAt &&
     (!session.booking || (session.booking.status === 'waitlisted' && session.seatsLeft > 0));
-  return { window, ahead, mine, bookable, bookFirst: bookable && !mine && window === 'early' };
+  // Until the doors open, the seat is what matters to someone who has none.
+  const seatFirst = ahead && !mine && window === 'early';
+  return { window, ahead, mine, bookable, seatFirst };
 }
 
 function MainAction({ session, now }: Props): ReactElement {
   const navigation = useAppNavigation();
   const dates = useDates();
-  const { window, bookFirst } = useStanding({ session, now });
+  const { window, bookable, seatFirst } = useStanding({ session, now });
   const { courseId } = session;
   const virtual = session.type === 'virtual';
   const opensAt = shift(session.startAt, virtual ? -JOIN_OPENS : -CHECK_IN_OPENS);
@@ -70,8 +72,8 @@ function MainAction({ session, now }: Props): ReactElement {
       </>
     );
   }
-  if (bookFirst) {
-    return <BookButton session={session} />;
+  if (seatFirst) {
+    return bookable ? <BookButton session={session} /> : <GiveUpButton session={session} />;
   }
   return (
     <>
@@ -89,7 +91,7 @@ function MainAction({ session, now }: Props): ReactElement {
 
 function Details({ session, now }: Props): ReactElement {
   const { role } = useUser();
-  const { ahead, mine, bookable, bookFirst } = useStanding({ session, now });
+  const { ahead, mine, bookable, seatFirst } = useStanding({ session, now });
   const { added, add } = useDeviceCalendar({
     ...session,
     kind: 'session',
@@ -118,8 +120,10 @@ function Details({ session, now }: Props): ReactElement {
           onPress={add}
         />
       )}
-      {bookable && !bookFirst && <BookButton session={session} variant="secondary" />}
-      {ahead && session.booking && !session.attendedAt && <GiveUpButton session={session} />}
+      {bookable && !seatFirst && <BookButton session={session} variant="secondary" />}
+      {ahead && session.booking && !session.attendedAt && (bookable || !seatFirst) && (
+        <GiveUpButton session={session} />
+      )}
       {role === 'admin' && <ManageSessionCard session={session} now={now} />}
     </>
   );

@@ -3,7 +3,9 @@ import { type SQL, sql } from 'drizzle-orm';
 import { isoText, preparedSql, type Statement } from '../../platform/database/statements';
 import { effectiveDueAt } from '../assessments/dueDate';
 import {
+  bookedBy,
   crowdJson,
+  firstOf,
   heldDuring,
   sessionsOf,
   sessionsOpenTo,
@@ -51,7 +53,7 @@ export const dueDates = (matching: SQL): SQL => sql`
   from enrollments left join assessments on assessments.course_id = enrollments.course_id
   where enrollments.latest and enrollments.status = 'active' and ${matching}
     and (select true from attempts
-      where user_id = enrollments.user_id and course_id = enrollments.course_id
+      where user_id = enrollments.user_id and course_id = assessments.course_id
         and status = 'pending_review' limit 1) is null`;
 
 const dueItems = (matching: SQL, people: SQL): SQL => sql`
@@ -99,40 +101,54 @@ export const findBookable = page([
   ),
 ]);
 
-/** Of the people in `team`, called `t`, those who have the session `s` on their calendar. */
-const takesSession = sql`(
-  t.id = s.host_id
-  or t.id in (select user_id from bookings where session_id = s.id and status = 'booked')
-  or (not s.booking_required and (s.course_id is null or t.id in (
-    select user_id from enrollments e where e.course_id = s.course_id and ${takingPart}))))`;
-
-const teamSessions = sql`
-  select s.id, s.start_at from sessions s
-  where ${sessionInRange} and (
-    s.host_id in (select id from team)
-    or s.id in (select session_id from bookings b join team on team.id = b.user_id where b.status = 'booked')
-    or (not s.booking_required and exists (select from team) and (s.course_id is null or s.course_id in (
-      select course_id from enrollments e join team on team.id = e.user_id where ${takingPart}))))`;
-
 const onlyId = sql`${sql.placeholder('onlyId')}::uuid`;
+const inRangeAnd = (matching: SQL): SQL => firstOf(sql`${matching} and ${sessionInRange}`, limit);
+
+/**
+ * The team, and each way in which some of them have a session. People are grouped by course before
+ * they meet sessions, so a large team costs about its size. `offset 0` keeps each look-up on its
+ * index, where the planner, which cannot know the team's size, would read whole tables.
+ */
+const teamTables = sql`
+  with recursive below as (
+    select id, name, active from users where manager_id = ${userId} and ${onlyId} is null
+    union
+    select report.* from below,
+      lateral (select id, name, active from users where manager_id = below.id offset 0) report
+  ), team as (
+    select id, name from below where active
+    union all select id, name from users where id = ${onlyId}
+  ), classes as (
+    select e.course_id, array_agg(team.id) as ids, array_agg(team.name) as names
+    from team,
+      lateral (select course_id from enrollments e where user_id = team.id and ${takingPart} offset 0) e
+    group by e.course_id
+  ), going as materialized (
+    select found.*, ids, names from classes,
+      lateral (${inRangeAnd(sql`s.course_id = classes.course_id and not s.booking_required`)}) found
+    union all
+    select found.*, ids, names
+    from (select array_agg(id) as ids, array_agg(name) as names from team having count(*) > 0) everyone,
+      (${inRangeAnd(sql`s.course_id is null and not s.booking_required`)}) found
+    union all
+    select found.*, array[team.id], array[team.name] from team,
+      lateral (${bookedBy(sql`team.id`, sessionInRange)}
+        union all (${inRangeAnd(sql`s.host_id = team.id`)})) found
+  )`;
 
 export const findTeam = page(
   [
     sessionItems(
-      teamSessions,
+      sql`select distinct id, start_at from going`,
       NONE,
-      sql`(select ${crowdJson(sql`t.name`)} from team t where ${takesSession})`,
+      sql`(select ${crowdJson(sql`name`)} from (
+        select distinct person.* from going, unnest(ids, names) person(id, name)
+        where going.id = s.id) person)`,
     ),
     sql`${dueItems(
-      sql`enrollments.user_id in (select id from team)`,
+      sql`enrollments.user_id = any(array(select id from team))`,
       crowdJson(sql`(select name from users where id = due.user_id)`),
     )} group by id, kind, course_id, due_at, time_limit_min, question_count`,
   ],
-  sql`with recursive below as (
-      select id, name, active from users where manager_id = ${userId} and ${onlyId} is null
-      union select users.id, users.name, users.active from users join below on users.manager_id = below.id
-    ), team as (
-      select id, name from below where active
-      union all select id, name from users where id = ${onlyId}
-    )`,
+  teamTables,
 );

@@ -23,7 +23,7 @@ export const heldDuring = (from: SQLWrapper, to: SQLWrapper): SQL => sql`
   s.cancelled_at is null and s.start_at < ${to} and s.end_at > ${from}
   and s.start_at >= ${from} - ${sql.raw(`interval '${MAX_SESSION_DAYS * 24} hours'`)}`;
 
-const firstOf = (matching: SQL, limit: SQLWrapper): SQL =>
+export const firstOf = (matching: SQL, limit: SQLWrapper): SQL =>
   sql`select s.id, s.start_at from sessions s where ${matching} order by s.start_at, s.id limit ${limit}`;
 
 /**
@@ -37,13 +37,16 @@ export const sessionsOpenTo = (userId: SQLWrapper, matching: SQL, limit: SQLWrap
     lateral (${firstOf(sql`s.course_id = e.course_id and ${matching}`, limit)}) found
   where e.user_id = ${userId} and ${takingPart}`;
 
-/** The same for a person's own calendar: what needs no booking, what they booked, what they host. */
+export const bookedBy = (userId: SQLWrapper, matching: SQL): SQL => sql`
+  select found.* from bookings b,
+    lateral (${firstOf(sql`s.id = b.session_id and ${matching}`, sql`1`)}) found
+  where b.user_id = ${userId} and b.status = 'booked'`;
+
+/** `sessionsOpenTo` for a person's own calendar: what needs no booking, what they booked, what they host. */
 export const sessionsOf = (userId: SQLWrapper, matching: SQL, limit: SQLWrapper): SQL => sql`
   ${sessionsOpenTo(userId, sql`not s.booking_required and ${matching}`, limit)}
   union
-  select found.* from bookings b,
-    lateral (${firstOf(sql`s.id = b.session_id and ${matching}`, sql`1`)}) found
-  where b.user_id = ${userId} and b.status = 'booked'
+  ${bookedBy(userId, matching)}
   union
   (${firstOf(sql`s.host_id = ${userId} and ${matching}`, limit)})`;
 
