@@ -28,7 +28,9 @@ export const approvalApi = addEndpoints(({ query, paged, mutation }) => ({
 
   workflow: query(workflowRoutes.get, { provides: ['Workflow'] }),
   workflowPreview: query(workflowRoutes.preview),
-  saveWorkflow: mutation(workflowRoutes.save, { invalidates: ['Workflow', ...REQUEST_CHANGED] }),
+  saveWorkflow: mutation(workflowRoutes.save, {
+    invalidates: ['Workflow', 'Course', ...REQUEST_CHANGED],
+  }),
 }));
 
 export const {

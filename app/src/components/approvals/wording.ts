@@ -2,15 +2,12 @@ import type { CourseFacts, Holder, LogEntry, Step } from '@learning/core/contrac
 import { APPROVER_LABELS } from '@learning/core/rules/approval';
 import type { EnrollmentStatus } from '@learning/core/rules/enrollment';
 import { formatDuration } from '../../services/dates';
+import { STATUS_PILLS } from '../courses/looks';
 import type { PillProps } from '../Pill';
 
 export const REQUEST_PILLS: Record<EnrollmentStatus, PillProps> = {
-  pending_approval: { label: 'Pending', tone: 'pending', icon: 'timer-sand' },
-  active: { label: 'In progress', tone: 'brand', icon: 'progress-clock' },
-  completed: { label: 'Completed', tone: 'success', icon: 'check' },
-  rejected: { label: 'Rejected', tone: 'danger', icon: 'close' },
-  failed: { label: 'Failed', tone: 'danger', icon: 'close' },
-  withdrawn: { label: 'Withdrawn', tone: 'neutral', icon: 'undo' },
+  ...STATUS_PILLS,
+  pending_approval: { ...STATUS_PILLS.pending_approval, label: 'Pending' },
 };
 
 export const OVERDUE_PILL: PillProps = { label: 'Overdue', tone: 'danger', icon: 'clock-alert' };

@@ -31,16 +31,19 @@ export const approvalScreens = {
   WorkflowEditor: screen<{ courseId: string }>({
     path: 'admin/workflow/:courseId',
     title: 'Approval steps',
+    load: () => import('../../screens/approvals/WorkflowEditorScreen'),
     access: 'admin',
   }),
   AssignCourse: screen<{ courseId: string }>({
     path: 'assign/:courseId',
     title: 'Assign course',
+    load: () => import('../../screens/approvals/AssignCourseScreen'),
     access: 'admin',
   }),
   AdminRequests: screen({
     path: LINK_PATHS.adminRequests,
     title: 'Open requests',
+    load: () => import('../../screens/approvals/AdminRequestsScreen'),
     access: 'admin',
     console: { icon: 'clipboard-clock', hint: 'Who holds each nomination' },
   }),

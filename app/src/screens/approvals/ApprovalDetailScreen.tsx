@@ -12,11 +12,14 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useUser } from '../../hooks/useSession';
 import { useApprovalQuery } from '../../services/ApprovalService';
+import { useRequestClashesQuery } from '../../services/CalendarService';
 import { visibleData } from '../../types/query';
 
 export default function ApprovalDetailScreen({ id }: { id: string }): ReactElement {
   const user = useUser();
   const query = useApprovalQuery({ params: { id } });
+  // Started beside the request, so that the clashes do not wait for it.
+  useRequestClashesQuery({ params: { id } });
   const [deciding, setDeciding] = useState<Deciding>();
   const [reassigning, setReassigning] = useState<RequestAtStep>();
   const loaded = visibleData(query);
