@@ -16,7 +16,9 @@ export interface CourseProgress extends Progress {
   mode: 'learning' | 'revisiting' | 'preview' | 'outline';
   /** Finished here, and not yet known to the server. */
   waitingIds: string[];
-  leftOff: { moduleId?: string | null; positionSec?: number } | null;
+  started: boolean;
+  /** Where a module's video was stopped, in seconds. */
+  positionIn(moduleId: string): number;
   continueWith: Module | undefined;
 }
 
@@ -34,10 +36,11 @@ export function useCourseProgress(course: CourseDetail | undefined): CourseProgr
   const { id = '', modules = [], enrollment } = course ?? {};
   const mode = modeOf(enrollment, useUser().role === 'admin');
   const waitingIds = useQueued(progressRoutes.complete, id).map(({ params }) => params.id);
-  const visits = useQueued(progressRoutes.saveVisit, visitLane(id)).filter(
-    ({ body }) => body.moduleId,
-  );
-  const leftOff = visits.at(-1)?.body ?? course?.leftOff ?? null;
+  const visits = useQueued(progressRoutes.saveVisit, visitLane(id))
+    .map(({ body }) => body)
+    .filter(visit => visit.moduleId)
+    .reverse();
+  const lastModuleId = visits[0]?.moduleId ?? course?.lastModuleId;
 
   const progress = progressOf(
     modules.map(module => module.id),
@@ -49,10 +52,15 @@ export function useCourseProgress(course: CourseDetail | undefined): CourseProgr
     ...(mode === 'revisiting' && { progressPct: 100, allDone: true }),
     mode,
     waitingIds,
-    leftOff,
+    started: !!lastModuleId || progress.completedModuleIds.length > 0,
+    positionIn: moduleId =>
+      (
+        visits.find(visit => visit.moduleId === moduleId) ??
+        modules.find(module => module.id === moduleId)
+      )?.positionSec ?? 0,
     continueWith:
       mode === 'learning'
-        ? nextUnfinished(modules, progress.completedModuleIds, leftOff?.moduleId)
+        ? nextUnfinished(modules, progress.completedModuleIds, lastModuleId)
         : undefined,
   };
 }

@@ -52,16 +52,16 @@ listen({
       );
     }
     if (isFor(entry, progressRoutes.saveVisit)) {
-      const { courseId, moduleId, positionSec, at } = entry.request.body as VisitInput;
-      if (moduleId && at) {
-        const leftOff = { moduleId, positionSec, at };
-        dispatch(
-          updateQueryData('course', { params: { id: courseId } }, course => ({
-            ...course,
-            leftOff,
-          })),
-        );
-      }
+      const { courseId, moduleId, positionSec } = entry.request.body as VisitInput;
+      dispatch(
+        updateQueryData('course', { params: { id: courseId } }, course => {
+          const visited = course.modules.find(({ id }) => id === moduleId);
+          if (visited) {
+            course.lastModuleId = visited.id;
+            visited.positionSec = positionSec;
+          }
+        }),
+      );
     }
   },
 });

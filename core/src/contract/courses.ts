@@ -51,7 +51,8 @@ export const catalogItemView = courseView.extend({
 export type CatalogItem = z.output<typeof catalogItemView>;
 
 export const courseDetailView = courseView.extend({
-  modules: z.array(moduleView),
+  /** `positionSec` is where the caller stopped a video. */
+  modules: z.array(moduleView.extend({ positionSec: z.number() })),
   prerequisites: z.array(z.object({ id: idView, title: z.string() })),
   assessment: z
     .object({
@@ -64,7 +65,7 @@ export const courseDetailView = courseView.extend({
   /** The rest is the caller's own. */
   enrollment: enrollmentView.nullable(),
   certificateId: idView.nullable(),
-  leftOff: z.object({ moduleId: idView, positionSec: z.number(), at: instantView }).nullable(),
+  lastModuleId: idView.nullable(),
 });
 export type CourseDetail = z.output<typeof courseDetailView>;
 

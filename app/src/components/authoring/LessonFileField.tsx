@@ -12,7 +12,7 @@ import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
 
 const KINDS: Record<MediaType, string> = {
-  video: 'MP4 (H.264) plays on every device. MOV and WebM are taken too',
+  video: 'MP4 (best as H.264), MOV or WebM',
   pdf: 'A PDF',
   doc: 'Word, Excel, PowerPoint, OpenDocument or RTF',
 };
@@ -37,7 +37,8 @@ export function LessonFileField({ type, file, error, onChange, onBusy }: Props):
     try {
       const picked = await pickFile(LESSON_FILES[type]);
       if (!picked) return;
-      const onProgress = (fraction: number): void => setSending({ name: picked.name, percent: Math.round(fraction * 100) });
+      const onProgress = (fraction: number): void =>
+        setSending({ name: picked.name, percent: Math.round(fraction * 100) });
       onProgress(0);
       onBusy(true);
       setProblem(undefined);
@@ -54,20 +55,37 @@ export function LessonFileField({ type, file, error, onChange, onBusy }: Props):
   }
 
   return (
-    <Field label="File" error={problem ?? error} hint={`${KINDS[type]}, up to ${formatBytes(LESSON_FILES[type].maxBytes)}.`}>
+    <Field
+      label="File"
+      error={problem ?? error}
+      hint={`${KINDS[type]}, up to ${formatBytes(LESSON_FILES[type].maxBytes)}.`}
+    >
       {sending ? (
         <Inset>
           <Row
             icon="upload"
             title={sending.name}
             subtitle={`Uploading · ${sending.percent}%`}
-            actions={<Button variant="link" label="Cancel" accessibilityLabel="Cancel the upload" onPress={() => job.current?.abort()} />}
+            actions={
+              <Button
+                variant="link"
+                label="Cancel"
+                accessibilityLabel="Cancel the upload"
+                onPress={() => job.current?.abort()}
+              />
+            }
           />
           <ProgressBar percent={sending.percent} label="Upload" />
         </Inset>
       ) : file ? (
         <Inset>
-          <Row icon={icon} tone={tone} title={file.name} subtitle={formatBytes(file.sizeBytes)} actions={<Button variant="link" label="Replace" onPress={choose} />} />
+          <Row
+            icon={icon}
+            tone={tone}
+            title={file.name}
+            subtitle={formatBytes(file.sizeBytes)}
+            actions={<Button variant="link" label="Replace" onPress={choose} />}
+          />
         </Inset>
       ) : (
         <Button variant="secondary" icon="upload" label="Choose a file" onPress={choose} />

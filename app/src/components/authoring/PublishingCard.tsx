@@ -35,27 +35,50 @@ export function PublishingCard({ course }: { course: CourseDetail }): ReactEleme
       <View className="flex-row items-center gap-3">
         <CourseIconTile icon={course.icon} size={48} />
         <View className="flex-1 gap-1">
-          <Text variant="heading" level={2}>{course.title}</Text>
-          <CourseFacts course={course} />
+          <Text variant="heading" level={2}>
+            {course.title}
+          </Text>
+          <CourseFacts course={course}>
+            <Pill {...publishedPill(published)} />
+          </CourseFacts>
         </View>
-        <Pill {...publishedPill(published)} />
       </View>
       {gaps.length > 0 && (
         <Inset>
           <Text variant="label">{blocked ? 'Before you publish' : 'Worth adding'}</Text>
           {gaps.map(({ message, required }, index) => (
-            <Fact key={index} icon={required ? 'alert-circle' : 'lightbulb-outline'} tone={required ? 'danger' : 'pending'}>
+            <Fact
+              key={index}
+              icon={required ? 'alert-circle' : 'lightbulb-outline'}
+              tone={required ? 'danger' : 'pending'}
+            >
               {blocked && !required ? `Optional: ${message}` : message}
             </Fact>
           ))}
         </Inset>
       )}
       <ButtonRow>
-        <Button variant="secondary" icon="eye" label="Preview" accessibilityLabel="Preview as a learner" onPress={() => navigation.push('Player', { courseId: id })} />
+        <Button
+          variant="secondary"
+          icon="eye"
+          label="Preview"
+          accessibilityLabel="Preview as a learner"
+          onPress={() => navigation.push('Player', { courseId: id })}
+        />
         {published ? (
-          <Button variant="secondary" icon="eye-off" label="Unpublish" onPress={() => setUnpublishing(true)} />
+          <Button
+            variant="secondary"
+            icon="eye-off"
+            label="Unpublish"
+            onPress={() => setUnpublishing(true)}
+          />
         ) : (
-          <Button icon="publish" label="Publish" disabled={blocked} onPress={() => setPublished(true)} />
+          <Button
+            icon="publish"
+            label="Publish"
+            disabled={blocked}
+            onPress={() => setPublished(true)}
+          />
         )}
       </ButtonRow>
       <ConfirmSheet

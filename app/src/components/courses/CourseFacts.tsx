@@ -5,10 +5,16 @@ import { Fact } from '../Fact';
 import { Text } from '../Text';
 import { Wrap } from '../Wrap';
 
-export function CourseFacts({ course, children }: { course: Course; children?: ReactNode }): ReactElement {
+export function CourseFacts({
+  course,
+  children,
+}: {
+  course: Course;
+  children?: ReactNode;
+}): ReactElement {
   const { durationMin, ratingAvg, ratingCount } = course;
   return (
-    <Wrap className="gap-x-3 gap-y-1">
+    <Wrap className="items-center gap-x-3 gap-y-1">
       {durationMin > 0 && <Fact icon="clock-outline">{formatDuration(durationMin)}</Fact>}
       {ratingCount > 0 ? (
         <Fact icon="star" tone="pending-chart">

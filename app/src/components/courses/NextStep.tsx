@@ -11,19 +11,30 @@ interface Props {
 }
 
 export const hasNextStep = ({ course, progress }: Props): boolean =>
-  progress.mode === 'revisiting' || !!progress.continueWith || (progress.mode === 'learning' && !!course.assessment);
+  progress.mode === 'revisiting' ||
+  !!progress.continueWith ||
+  (progress.mode === 'learning' && !!course.assessment);
 
 /** The main action for someone in a course: the next module, the assessment, or what follows finishing. */
 export function NextStep({ course, progress }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { id: courseId, certificateId } = course;
-  const { continueWith, completedModuleIds, leftOff } = progress;
+  const { continueWith, started } = progress;
 
   if (progress.mode === 'revisiting') {
     return (
       <ButtonRow>
-        <Button variant="secondary" label="Rate course" onPress={() => navigation.navigate('Review', { courseId })} />
-        {certificateId && <Button label="View certificate" onPress={() => navigation.navigate('Certificate', { id: certificateId })} />}
+        <Button
+          variant="secondary"
+          label="Rate course"
+          onPress={() => navigation.navigate('Review', { courseId })}
+        />
+        {certificateId && (
+          <Button
+            label="View certificate"
+            onPress={() => navigation.navigate('Certificate', { id: certificateId })}
+          />
+        )}
       </ButtonRow>
     );
   }
@@ -31,7 +42,7 @@ export function NextStep({ course, progress }: Props): ReactElement {
     return (
       <Button
         icon="play"
-        label={completedModuleIds.length > 0 || leftOff ? 'Continue' : 'Start course'}
+        label={started ? 'Continue' : 'Start course'}
         onPress={() => navigation.push('Player', { courseId, moduleId: continueWith.id })}
       />
     );

@@ -9,7 +9,7 @@ interface Props {
   id: string;
   /** The header's title until the course is there. */
   title: string;
-  children: (course: CourseDetail, refetch: () => unknown) => ReactElement;
+  children: (course: CourseDetail) => ReactElement;
 }
 
 /** For screens whose header and footer depend on the course. */
@@ -17,7 +17,7 @@ export function WithCourse({ id, title, children }: Props): ReactElement {
   const query = useCourseQuery({ params: { id } });
   const course = visibleData(query);
   return course ? (
-    children(course, query.refetch)
+    children(course)
   ) : (
     <Screen title={title}>
       <QueryView query={query}>{() => null}</QueryView>

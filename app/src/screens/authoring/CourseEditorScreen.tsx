@@ -7,15 +7,14 @@ import { ModuleOrderRow } from '../../components/authoring/ModuleOrderRow';
 import { PublishingCard } from '../../components/authoring/PublishingCard';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EditorGate } from '../../components/EditorGate';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useColumn } from '../../components/ScreenBody';
 import { Section } from '../../components/Section';
-import { useFreshOnce } from '../../hooks/useFreshOnce';
 import { useAppNavigation } from '../../navigation/screens';
 import { useCourseQuery } from '../../services/CourseService';
 import { countOf } from '../../services/wording';
-import { visibleData } from '../../types/query';
 import { CourseForm } from './CourseForm';
 
 function Outline({ course }: { course: CourseDetail }): ReactElement {
@@ -42,7 +41,13 @@ function Outline({ course }: { course: CourseDetail }): ReactElement {
       )}
       ListFooterComponent={
         <View className="gap-3">
-          <Button variant="secondary" icon="plus" label="Add module" disabled={modules.length >= MAX_MODULES} onPress={() => navigation.navigate('ModuleEditor', { courseId: course.id })} />
+          <Button
+            variant="secondary"
+            icon="plus"
+            label="Add module"
+            disabled={modules.length >= MAX_MODULES}
+            onPress={() => navigation.navigate('ModuleEditor', { courseId: course.id })}
+          />
           <CourseLinks course={course} />
         </View>
       }
@@ -60,14 +65,11 @@ function ExistingCourse({ id }: { id: string }): ReactElement {
 }
 
 export function CourseSettingsScreen({ id }: { id: string }): ReactElement {
-  const query = useFreshOnce(useCourseQuery({ params: { id } }));
-  const course = visibleData(query);
-  return course ? (
-    <CourseForm course={course} />
-  ) : (
-    <Screen title="Course details">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+  const query = useCourseQuery({ params: { id } });
+  return (
+    <EditorGate title="Course details" query={query}>
+      {opened => <CourseForm course={query.currentData ?? opened} />}
+    </EditorGate>
   );
 }
 

@@ -29,6 +29,15 @@ export default function CourseDetailScreen({ id }: { id: string }): ReactElement
   const course = visibleData(query);
   const progress = useCourseProgress(course);
   const view = course && { course, progress };
+  const status = course?.enrollment?.status;
+  // Someone in the course came for its modules, and anyone else for the way in.
+  const joined = status === 'active' || status === 'completed';
+  const contents = view && (
+    <>
+      <CourseContents {...view} />
+      {mayReadLessons(status) && <DownloadCard course={view.course} />}
+    </>
+  );
 
   return (
     <Screen
@@ -54,9 +63,9 @@ export default function CourseDetailScreen({ id }: { id: string }): ReactElement
       </QueryView>
       {/* Mounted before the course arrives, so that the parts that fetch do so alongside it. */}
       <View className={course ? 'gap-3' : 'hidden'}>
+        {joined && contents}
         <NominationPanel courseId={id} />
-        {view && <CourseContents {...view} />}
-        {course && mayReadLessons(course.enrollment?.status) && <DownloadCard course={course} />}
+        {!joined && contents}
         <CourseSessions courseId={id} />
         {course && <CourseReviews course={course} reviews={reviews} />}
       </View>

@@ -38,7 +38,7 @@ export function LessonScreen({ course, module, progress, onGo }: Props): ReactEl
   const { modules } = course;
   const { mode, completedModuleIds } = progress;
   const justOpened = useJustOpened(module.id);
-  const index = modules.indexOf(module);
+  const index = modules.findIndex(({ id }) => id === module.id);
   const [previous, next] = [modules[index - 1], modules[index + 1]];
 
   async function complete(): Promise<void> {
@@ -96,8 +96,8 @@ export function LessonScreen({ course, module, progress, onGo }: Props): ReactEl
 }
 
 function Visit({ module, progress }: Pick<Props, 'module' | 'progress'>): ReactElement {
-  const { leftOff, mode, completedModuleIds } = progress;
-  const position = useRef(leftOff?.moduleId === module.id ? (leftOff.positionSec ?? 0) : 0);
+  const { mode, completedModuleIds } = progress;
+  const position = useRef(progress.positionIn(module.id));
   useVisit({
     courseId: mode === 'preview' ? undefined : module.courseId,
     moduleId: module.id,

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { WithCourse } from '../../components/courses/WithCourse';
 import { DeniedState } from '../../components/DeniedState';
+import { EditorGate } from '../../components/EditorGate';
 import { Field } from '../../components/Field';
 import { FormError } from '../../components/FormError';
 import { FormTextField } from '../../components/FormFields';
@@ -16,9 +16,13 @@ import { Stars } from '../../components/Stars';
 import { showToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useBoundField } from '../../hooks/useBoundField';
-import { useFreshOnce } from '../../hooks/useFreshOnce';
 import { useAppNavigation } from '../../navigation/screens';
-import { useHideReviewMutation, useReviewsInfiniteQuery, useSaveReviewMutation } from '../../services/CourseService';
+import {
+  useCourseQuery,
+  useHideReviewMutation,
+  useReviewsInfiniteQuery,
+  useSaveReviewMutation,
+} from '../../services/CourseService';
 
 const TITLE = 'Rate course';
 const VERDICTS = ['Tap a star.', 'Not useful', 'Could be better', 'Fine', 'Good', 'Excellent'];
@@ -51,19 +55,39 @@ function ReviewForm({ course, mine }: { course: CourseDetail; mine: Review | nul
       footer={
         <>
           <FormError control={form.control} />
-          <Button label={mine ? 'Save review' : 'Post review'} busy={form.busy} onPress={form.submit} />
+          <Button
+            label={mine ? 'Save review' : 'Post review'}
+            busy={form.busy}
+            onPress={form.submit}
+          />
         </>
       }
     >
-      <Card title="How was this course?" subtitle="Colleagues see your review with your name." className="gap-4">
+      <Card
+        title="How was this course?"
+        subtitle="Colleagues see your review with your name."
+        className="gap-4"
+      >
         <Field label="Your rating" hint={VERDICTS[stars.value]} error={stars.error}>
           <Stars value={stars.value} onChange={stars.onChange} />
         </Field>
-        <FormTextField control={form.control} name="text" label="Your review (optional)" placeholder="What helped you most in your work?" lines={5} limit={MAX_REVIEW_LENGTH} />
+        <FormTextField
+          control={form.control}
+          name="text"
+          label="Your review (optional)"
+          placeholder="What helped you most in your work?"
+          lines={5}
+          limit={MAX_REVIEW_LENGTH}
+        />
       </Card>
       {mine && (
         <>
-          <Button variant="softDanger" icon="delete" label="Delete review" onPress={() => setDeleting(true)} />
+          <Button
+            variant="softDanger"
+            icon="delete"
+            label="Delete review"
+            onPress={() => setDeleting(true)}
+          />
           <ConfirmSheet
             visible={deleting}
             danger
@@ -81,19 +105,21 @@ function ReviewForm({ course, mine }: { course: CourseDetail; mine: Review | nul
 }
 
 export default function ReviewScreen({ courseId }: { courseId: string }): ReactElement {
-  const reviews = useFreshOnce(useReviewsInfiniteQuery({ params: { id: courseId } }));
-  const page = reviews.currentData?.pages[0];
+  const request = { params: { id: courseId } };
+  const course = useCourseQuery(request);
   return (
-    <WithCourse id={courseId} title={TITLE}>
-      {course =>
-        page && course.enrollment?.status === 'completed' ? (
-          <ReviewForm course={course} mine={page.mine} />
+    <EditorGate title={TITLE} query={useReviewsInfiniteQuery(request)}>
+      {({ pages }) =>
+        course.currentData?.enrollment?.status === 'completed' ? (
+          <ReviewForm course={course.currentData} mine={pages[0]?.mine ?? null} />
         ) : (
-          <Screen title={TITLE} subtitle={course.title}>
-            <QueryView query={reviews}>{() => <DeniedState message="Complete this course to review it." />}</QueryView>
+          <Screen title={TITLE}>
+            <QueryView query={course}>
+              {() => <DeniedState message="Complete this course to review it." />}
+            </QueryView>
           </Screen>
         )
       }
-    </WithCourse>
+    </EditorGate>
   );
 }

@@ -1,6 +1,6 @@
 import type { CourseDetail } from '@learning/core/contract/courses';
 import { mayReadLessons } from '@learning/core/rules/progress';
-import { toInstant } from '@learning/core/rules/time';
+
 import { eq, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/statements';
 import type { Member } from '../../platform/http/endpoint';
@@ -24,11 +24,15 @@ const findDetail = prepared(db =>
         timeLimitMin: assessments.timeLimitMin,
         maxAttempts: assessments.maxAttempts,
       },
-      lessons: sql<Lesson[] | null>`(
+      lessons: sql<(Lesson & { positionSec: number })[] | null>`(
         select json_agg(lesson order by lesson."order") from (
           select id, course_id as "courseId", "order", type, title, body, version, external_url as "externalUrl",
             (select json_build_object('id', id, 'name', name, 'mediaType', media_type, 'sizeBytes', size_bytes)
-              from files where id = file_id) as file
+              from files where id = file_id) as file,
+            coalesce(case when type = 'video' then (
+              select position_sec from visits
+              where user_id = enrollments.user_id and course_id = courses.id and module_id = modules.id
+              order by at desc limit 1) end, 0) as "positionSec"
           from modules where course_id = courses.id) lesson)`,
       prerequisites: sql<
         CourseDetail['prerequisites'] | null
@@ -37,8 +41,8 @@ const findDetail = prepared(db =>
         from courses earlier where earlier.id = any(courses.prerequisite_ids)) end`,
       certificateId: sql<string | null>`(
         select id from certificates where user_id = enrollments.user_id and course_id = courses.id)`,
-      leftOff: sql<CourseDetail['leftOff']>`(
-        select json_build_object('moduleId', module_id, 'positionSec', position_sec, 'at', at) from visits
+      lastModuleId: sql<string | null>`(
+        select module_id from visits
         where user_id = enrollments.user_id and course_id = courses.id and module_id is not null
         order by at desc limit 1)`,
     })
@@ -53,7 +57,7 @@ export async function readCourseDetail(
   user: Member,
   id: string,
 ): Promise<CourseDetail> {
-  const { course, lessons, prerequisites, leftOff, ...rest } = found(
+  const { course, lessons, prerequisites, ...rest } = found(
     (await findDetail(scope, { id, userId: user.id }))[0],
   );
   const status = rest.enrollment?.status ?? null;
@@ -62,8 +66,10 @@ export async function readCourseDetail(
   return {
     ...course,
     ...rest,
-    modules: (lessons ?? []).map(lesson => (mayRead ? toModule(scope, lesson) : toOutline(lesson))),
+    modules: (lessons ?? []).map(lesson => ({
+      ...(mayRead ? toModule(scope, lesson) : toOutline(lesson)),
+      positionSec: lesson.positionSec,
+    })),
     prerequisites: prerequisites ?? [],
-    leftOff: leftOff && { ...leftOff, at: toInstant(leftOff.at) },
   };
 }
