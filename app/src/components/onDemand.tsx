@@ -6,7 +6,9 @@ import { Skeleton } from './Skeleton';
 type OnDemand<Props> = ComponentType<Props> & { preload(): void };
 
 /** A heavy part of a screen, whose code is fetched apart from the screen's own. */
-export function onDemand<Props extends object>(load: () => Promise<{ default: ComponentType<Props> }>): OnDemand<Props> {
+export function onDemand<Props extends object>(
+  load: () => Promise<{ default: ComponentType<Props> }>,
+): OnDemand<Props> {
   let Loaded: ComponentType<Props> | undefined;
   const fetchCode = (): Promise<boolean> =>
     load().then(
@@ -22,7 +24,11 @@ export function onDemand<Props extends object>(load: () => Promise<{ default: Co
     }, [tries]);
 
     if (Loaded) return <Loaded {...props} />;
-    return arrived === false ? <ErrorState error={OFFLINE} onRetry={retry} /> : <Skeleton count={2} />;
+    return arrived === false ? (
+      <ErrorState error={OFFLINE} onRetry={retry} />
+    ) : (
+      <Skeleton count={2} />
+    );
   }
-  return Object.assign(Part, { preload: () => void fetchCode() });
+  return Object.assign(Part, { preload: fetchCode });
 }

@@ -38,7 +38,9 @@ export function useLessonSource(
     void opening.then(copy =>
       setLookup({ source: { uri: copy?.uri ?? firstLink, onDevice: !!copy } }),
     );
-    return () => void opening.then(copy => copy?.release());
+    return () => {
+      void opening.then(copy => copy?.release());
+    };
   }, [name, firstLink]);
 
   const relink = useCallback(
@@ -57,7 +59,7 @@ export function useLessonSource(
   const uri = lookup.source?.uri;
   return {
     ...lookup,
-    onError: useCallback(() => void relink(uri), [relink, uri]),
+    onError: useCallback(() => relink(uri), [relink, uri]),
     retry: () => relink(),
   };
 }

@@ -40,9 +40,7 @@ export const blobUtil = {
     mv: jest.fn(async (from: string, to: string) =>
       disk.set(to, disk.get(from) as Buffer).delete(from),
     ),
-    writeFile: jest.fn(
-      async (path: string, text: string) => void disk.set(path, Buffer.from(text)),
-    ),
+    writeFile: jest.fn(async (path: string, text: string) => disk.set(path, Buffer.from(text))),
     readFile: jest.fn(async (path: string, encoding: BufferEncoding) =>
       disk.get(path)?.toString(encoding),
     ),
