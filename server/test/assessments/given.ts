@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+import { notifications } from '../../src/modules/notifications/tables';
 import { enroll, finishModules, givenCourse, someQuestions } from '../support/given';
 
 export const SHORT = { type: 'short', text: 'Why?', explanation: 'Because.' };
@@ -12,7 +14,13 @@ export async function readyFor(company, course, profile = {}) {
     enrollment,
     start: () => learner.post('/attempts', { assessmentId: course.assessment.id }),
     status: async () => (await learner.get(`/enrollments/${enrollment.id}`)).status,
-    notices: async () => (await learner.get('/notifications')).items.map(notice => notice.title),
+    notices: async () =>
+      (
+        await company.services.database.db
+          .select()
+          .from(notifications)
+          .where(eq(notifications.userId, learner.id))
+      ).map(notice => notice.title),
   };
 }
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { AssessmentInput, Question, QuestionInput } from '@learning/core/contract/assessments';
 import { and, eq, inArray } from 'drizzle-orm';
-import { conflict, found } from '../../platform/refusals';
+import { found } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
 import { attempts } from '../attempts/tables';
-import { courses } from '../catalog/tables';
+import { assertUnchanged, lockCourse } from '../catalog/editCourse';
 import { assessments, pastEditions } from './tables';
 
 export type AssessmentRow = typeof assessments.$inferSelect;
@@ -23,12 +23,8 @@ export async function lockAssessment(
   tx: Scope,
   courseId: string,
 ): Promise<AssessmentRow | undefined> {
-  const [course] = await tx.db
-    .select({ id: courses.id })
-    .from(courses)
-    .where(eq(courses.id, courseId))
-    .for('no key update');
-  return findAssessment(tx, found(course).id);
+  await lockCourse(tx, courseId);
+  return findAssessment(tx, courseId);
 }
 
 function withIds(sent: QuestionInput[], existing: Question[] = []): Question[] {
@@ -50,9 +46,7 @@ export async function writeAssessment(
   before: AssessmentRow | undefined,
   { version, ...input }: AssessmentInput,
 ): Promise<AssessmentRow> {
-  if (version !== undefined && version !== (before?.version ?? 0)) {
-    throw conflict('edited_elsewhere', 'Someone else changed this assessment while you edited it.');
-  }
+  assertUnchanged('assessment', { version: before?.version ?? 0 }, version);
   const questions = withIds(input.questions, before?.questions);
   const values = { ...input, questions, questionCount: questions.length };
   if (!before) {

@@ -5,6 +5,7 @@ import { type Instant, toInstant } from '@learning/core/rules/time';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/statements';
 import type { Scope } from '../../platform/scope';
+import { effectiveDueAt } from '../assessments/dueDate';
 import { assessments } from '../assessments/tables';
 import { courses } from '../catalog/tables';
 import { certificates } from '../certificates/tables';
@@ -51,18 +52,15 @@ const selectContext = (where: SQL) =>
           shuffle: assessments.shuffle,
           shuffleOptions: assessments.shuffleOptions,
           showKeys: assessments.showKeys,
-          dueAt: assessments.dueAt,
-          dueDays: assessments.dueDays,
         },
         enrollment: {
           status: enrollments.status,
           attemptRound: enrollments.attemptRound,
           extraAttempts: enrollments.extraAttempts,
           extraMinutes: enrollments.extraMinutes,
-          activatedAt: enrollments.activatedAt,
           endedAt: enrollments.endedAt,
-          dueAt: enrollments.dueAt,
         },
+        dueAt: sql<Instant | null>`${effectiveDueAt}`.mapWith(instantOrNull),
         certificateId: certificates.id,
         modulesLeft: sql<number>`(
           select count(*)::int from modules

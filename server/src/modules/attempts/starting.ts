@@ -1,6 +1,6 @@
 import type { AssessmentOverview, Attempt, Standing } from '@learning/core/contract/attempts';
 import { deadlineOf, GRACE_MS, isExpired } from '@learning/core/rules/attempts';
-import { DAY, shift } from '@learning/core/rules/time';
+import { shift } from '@learning/core/rules/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/statements';
 import type { Member } from '../../platform/http/endpoint';
@@ -53,7 +53,7 @@ export async function readOverview(
 ): Promise<AssessmentOverview> {
   const context = await currentContext(scope, user, { courseId });
   const { course, enrollment } = context;
-  const { id, questionCount, timeLimitMin, showKeys, dueAt, dueDays } = found(context.assessment);
+  const { id, questionCount, timeLimitMin, showKeys } = found(context.assessment);
   const extraMinutes = timeLimitMin === null ? 0 : (enrollment?.extraMinutes ?? 0);
   return {
     assessmentId: id,
@@ -64,10 +64,7 @@ export async function readOverview(
     showKeys,
     extraMinutes,
     timeLimitMin: timeLimitMin && timeLimitMin + extraMinutes,
-    dueAt:
-      enrollment?.dueAt ??
-      dueAt ??
-      (dueDays && enrollment?.activatedAt ? shift(enrollment.activatedAt, dueDays * DAY) : null),
+    dueAt: context.dueAt,
     standing: standingOf(context),
     attempts: context.attempts.map(toSummary),
   };
