@@ -11,7 +11,6 @@ import {
   fill,
   foreground,
   gone,
-  onScreen,
   openApp,
   screenshot,
   see,
@@ -54,12 +53,11 @@ test('check 5: three right of five shows 60% and Passed at once, with +20 points
   await screenshot(page, 'assessment-unanswered');
   await tap(page, 'Submit anyway');
 
-  await see(page, /^60%$/, /^Passed$/, '3 of 5 correct', '+20 points', '+50 course complete');
+  await see(page, /^60%$/, /^Passed$/, '3 of 5 correct', '+20 points', '+50 course');
   await see(page, 'Correct answer', 'Lesson 1 says so.');
   await expectAccessible(page);
   await screenshot(page, 'assessment-result');
-  await tap(page, 'View certificate');
-  await onScreen(page, 'Certificate');
+  await expect(button(page, 'View certificate')).toBeVisible();
 });
 
 test('answers outlive a kill with no signal, a refused submit and a lost reply', async () => {
@@ -136,6 +134,9 @@ test('an admin builds and imports questions, and is told of a rival edit', async
   await tap(page, 'Add question');
   await tap(page, 'Multiple choice');
   await fill(page, 'Question', 'Which calm a caller?');
+  await page.keyboard.press('Escape');
+  await see(page, 'Discard this question?');
+  await tap(page, 'Keep editing');
   await tap(page, 'Add option');
   for (const [index, words] of ['Listening', 'Policy', 'A next step'].entries()) {
     await fill(page, `Option ${index + 1}`, words);

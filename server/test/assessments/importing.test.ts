@@ -58,7 +58,12 @@ test('GIFT keeps feedback, undoes escapes and names what does not fit', async ()
   ];
   const { items, problems } = await preview('export.txt', blocks.join('\n\n'));
   expect(items).toMatchObject([
-    { type: 'single', text: 'Note: which is 1 = 1?', correct: [0], explanation: 'This: Well done' },
+    {
+      type: 'single',
+      text: 'Note: which is 1 = 1?',
+      correct: [0],
+      explanation: 'This — Well done',
+    },
     { type: 'multi', correct: [0, 2] },
     { type: 'truefalse', text: 'Fire & smoke rise', correct: [0] },
     { type: 'short', explanation: 'Accepted answers: North door' },

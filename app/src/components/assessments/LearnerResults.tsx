@@ -5,29 +5,25 @@ import {
   OUTCOMES,
 } from '@learning/core/contract/marking';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { useAssessmentResultsInfiniteQuery } from '../../services/AssessmentService';
 import { countOf } from '../../services/wording';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
-import { Chip } from '../Chip';
 import { CountStrip } from '../CountStrip';
 import { EmptyState } from '../EmptyState';
+import { FilterChip } from '../FilterChip';
 import { PagedList } from '../PagedList';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { SearchField } from '../SearchField';
-import { Wrap } from '../Wrap';
 import { LearnerResultSheet } from './LearnerResultSheet';
 import { OUTCOME_LOOKS } from './looks';
 
 const facts = ({ learner, bestScore, attempts }: LearnerResult): string =>
-  [
-    learner.department,
-    bestScore !== null && `Best ${bestScore}%`,
-    attempts.length > 0 && countOf(attempts.length, 'attempt'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  bestScore === null
+    ? learner.department
+    : `Best ${bestScore}% · ${countOf(attempts.length, 'attempt')}`;
 
 export function LearnerResults({
   courseId,
@@ -55,17 +51,17 @@ export function LearnerResults({
                 value: report?.counts[each] ?? '–',
               }))}
             />
-            <SearchField label="Search learners" value={q} onChange={setQ} />
-            <Wrap>
-              {[undefined, ...OUTCOMES].map(each => (
-                <Chip
-                  key={each ?? 'all'}
-                  label={each ? OUTCOME_LOOKS[each].label : 'All'}
-                  selected={each === outcome}
-                  onPress={() => setOutcome(each)}
-                />
-              ))}
-            </Wrap>
+            <View className="flex-row items-center gap-2">
+              <View className="flex-1">
+                <SearchField label="Search learners" value={q} onChange={setQ} />
+              </View>
+              <FilterChip
+                label="Show"
+                value={outcome ?? null}
+                onChange={value => setOutcome(OUTCOMES.find(each => each === value))}
+                options={OUTCOMES.map(value => ({ value, label: OUTCOME_LOOKS[value].label }))}
+              />
+            </View>
           </>
         }
         empty={

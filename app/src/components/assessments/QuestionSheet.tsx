@@ -6,14 +6,15 @@ import {
 } from '@learning/core/contract/assessments';
 import { toggleOption } from '@learning/core/rules/answers';
 import { QUESTION_TYPES, type QuestionType } from '@learning/core/rules/scoring';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useBoundField } from '../../hooks/useBoundField';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { Choice } from '../Choice';
+import { ConfirmSheet } from '../ConfirmSheet';
 import { Field } from '../Field';
 import { FormTextField } from '../FormFields';
 import { FormSheet } from '../FormScreen';
@@ -41,6 +42,8 @@ export function QuestionSheet({ question, onDone, onClose }: Props): ReactElemen
   const { control } = form;
   const [type, options = []] = useWatch({ control, name: ['type', 'options'] });
   const key = useBoundField({ control, name: 'correct' }, [] as number[]);
+  const { isDirty } = useFormState({ control });
+  const [discarding, setDiscarding] = useState(false);
 
   const changeType = (next: QuestionType): void => {
     form.setValue('type', next);
@@ -73,7 +76,7 @@ export function QuestionSheet({ question, onDone, onClose }: Props): ReactElemen
       form={form}
       title={question ? 'Edit question' : 'New question'}
       submitLabel="Done"
-      onClose={onClose}
+      onClose={isDirty ? () => setDiscarding(true) : onClose}
     >
       <Wrap>
         {QUESTION_TYPES.map(each => (
@@ -143,6 +146,15 @@ export function QuestionSheet({ question, onDone, onClose }: Props): ReactElemen
             ? 'What a right answer says. Markers see it, and learners with the correct answers.'
             : 'Learners see it with the correct answer.'
         }
+      />
+      <ConfirmSheet
+        visible={discarding}
+        danger
+        title={question ? 'Discard these changes?' : 'Discard this question?'}
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onClose={() => setDiscarding(false)}
       />
     </FormSheet>
   );

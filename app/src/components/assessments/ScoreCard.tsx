@@ -17,7 +17,7 @@ const AROUND = 2 * Math.PI * RING.r;
 
 const AWARD_NAMES: Partial<Record<PointReason, string>> = {
   perfect_score: 'perfect score',
-  course_completed: 'course complete',
+  course_completed: 'course',
 };
 
 export function ScoreCard({ attempt }: { attempt: Attempt }): ReactElement {

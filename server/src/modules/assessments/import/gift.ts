@@ -50,7 +50,7 @@ function plain(rich: TextFormat | null | undefined): string {
 const credit = ({ weight, isCorrect }: TextChoice): number => weight ?? (isCorrect ? 100 : 0);
 
 const labelled = (label: string, feedback: TextFormat | null): string =>
-  feedback ? `${label}: ${plain(feedback)}` : '';
+  feedback ? `${label} — ${plain(feedback)}` : '';
 
 type Supported = Extract<GIFTQuestion, { type: 'MC' | 'TF' | 'Short' | 'Essay' }>;
 
