@@ -293,6 +293,24 @@ test('an admin schedules a series, then moves and cancels its later dates, seein
   await gone(team, 'Feedback circle');
 });
 
+test("an approver sees what a request's sessions clash with", async () => {
+  const manager = await company.hire({ role: 'manager' });
+  const { course, learner, schedule } = await givenClass({}, { manager });
+  await enroll(await company.hire({ manager, name: 'Priya Nair' }), course);
+  await schedule({});
+  const wanted = await givenCourse(company, {
+    title: 'Forecasting',
+    steps: [{ approverType: 'manager' }],
+  });
+  await givenSession(company, { courseId: wanted.id, title: 'Reading the queue dashboard' });
+  const request = await enroll(learner, wanted);
+
+  const page = await openApp(company, { as: manager, path: `/approval/${request.id}` });
+  await see(page, 'Already has Coaching practice lab', 'Also in training then: Priya Nair');
+  await page.getByText('Also in training then').scrollIntoViewIfNeeded();
+  await screenshot(page, 'request-clashes');
+});
+
 test('a person makes a private feed link on their profile, and turns it off', async () => {
   const page = await openApp(company, { as: await company.hire(), path: '/profile' });
   await onScreen(page, 'Profile');

@@ -55,9 +55,13 @@ export const notifications = {
   },
   scheduleNotificationAsync: async (request: Request) =>
     String(notificationCentre.pending.push(request)),
-  cancelAllScheduledNotificationsAsync: async () => void (notificationCentre.pending = []),
+  cancelAllScheduledNotificationsAsync: async () => {
+    notificationCentre.pending = [];
+  },
   addNotificationReceivedListener: subscribeTo(notificationCentre.received),
   addNotificationResponseReceivedListener: subscribeTo(notificationCentre.tapped),
   getLastNotificationResponse: () => notificationCentre.lastResponse,
-  clearLastNotificationResponse: () => void (notificationCentre.lastResponse = null),
+  clearLastNotificationResponse: () => {
+    notificationCentre.lastResponse = null;
+  },
 };

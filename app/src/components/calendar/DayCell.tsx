@@ -50,15 +50,7 @@ function Titles({ day, items }: { day: string; items: CalendarItem[] }): ReactEl
   );
 }
 
-export const DayCell = memo(function DayCell({
-  day,
-  items = [],
-  today,
-  selected,
-  outside,
-  roomy,
-  onSelect,
-}: Props): ReactElement {
+function Cell({ day, items = [], today, selected, outside, roomy, onSelect }: Props): ReactElement {
   const dates = useDates();
   const label = [
     dates.longDay(day),
@@ -104,4 +96,6 @@ export const DayCell = memo(function DayCell({
       )}
     </Touchable>
   );
-});
+}
+
+export const DayCell = memo(Cell);

@@ -1,4 +1,4 @@
-import { id, instant } from '@learning/core/contract/fields';
+import * as fields from '@learning/core/contract/fields';
 import type { Clash, Session, sessionRoutes } from '@learning/core/contract/sessions';
 import type { Page } from '@learning/core/contract/views';
 import { MAX_SESSION_DAYS, type Span } from '@learning/core/rules/sessions';
@@ -64,7 +64,7 @@ export async function readOpenSession(scope: Scope, user: Member, id: string): P
   return session;
 }
 
-const cursorKey = z.tuple([instant, id]);
+const cursorKey = z.tuple([fields.instant, fields.id]);
 
 export async function listSessions(
   scope: Scope,
