@@ -98,7 +98,7 @@ export function ItemCard(props: Props): ReactElement {
           session={{ ...item, type: item.type }}
           now={now}
           named
-          className="mb-1 min-h-11"
+          className="mb-1 min-h-11 lg:min-w-52 lg:self-end"
         />
       )}
     </Card>

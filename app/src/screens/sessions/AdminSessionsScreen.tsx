@@ -22,7 +22,7 @@ const noteOf = ({ courseTitle, hostName, capacity, seatsLeft, waiting }: Session
   dotted(
     courseTitle ?? 'For everyone',
     hostName,
-    `${capacity - seatsLeft} of ${capacity} booked`,
+    seatsLeft < capacity && `${capacity - seatsLeft} booked`,
     waiting > 0 && `${waiting} waiting`,
   );
 
