@@ -221,7 +221,7 @@ test('an admin edits a workflow, oversees open requests and assigns a course', a
   await tick(sheet(page), 'Customer Care');
   await tap(page, 'Done');
   await tap(page, 'Preview');
-  await see(page, '4 people will be notified.', 'Skips approval');
+  await see(page, '3 people will be notified.', 'Skips approval');
   await screenshot(page, 'assign-preview');
   await tap(page, 'Assign to 4');
   await onScreen(page, 'Course');

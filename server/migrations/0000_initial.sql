@@ -546,6 +546,7 @@ CREATE INDEX "approval_log_on_behalf_of_id_index" ON "approval_log" USING btree 
 CREATE INDEX "approval_log_seq_index" ON "approval_log" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "approval_requests_by_approver" ON "approval_requests" USING btree ("approver_id","seq") WHERE "approval_requests"."open";--> statement-breakpoint
 CREATE INDEX "approval_requests_by_age" ON "approval_requests" USING btree ("seq") WHERE "approval_requests"."open";--> statement-breakpoint
+CREATE INDEX "approval_requests_by_wait" ON "approval_requests" USING btree ("waiting_since") WHERE "approval_requests"."open";--> statement-breakpoint
 CREATE INDEX "approval_requests_by_course" ON "approval_requests" USING btree ("course_id") WHERE "approval_requests"."open";--> statement-breakpoint
 CREATE INDEX "delegations_approver_id_ends_at_index" ON "delegations" USING btree ("approver_id","ends_at");--> statement-breakpoint
 CREATE INDEX "delegations_delegate_id_ends_at_index" ON "delegations" USING btree ("delegate_id","ends_at");--> statement-breakpoint

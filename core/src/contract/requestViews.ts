@@ -13,6 +13,7 @@ export const LOG_ACTIONS = [
   'escalated',
   'restarted',
   'waived',
+  'assigned',
   'delegated',
   'delegation_ended',
 ] as const;

@@ -91,7 +91,7 @@ export function AssignmentPreview({
                 />
                 <Notice>
                   {affected > 0
-                    ? `${counted(affected, 'person', 'people')} will be notified.${due}`
+                    ? `${counted(affected - totals.counts.nominated, 'person', 'people')} will be notified.${due}`
                     : 'This would change nothing.'}
                 </Notice>
               </>

@@ -21,6 +21,8 @@ interface Props {
   children?: ReactNode;
 }
 
+const unbroken = (words: string): string => words.replaceAll(' ', '\u00a0');
+
 export function RequestCard({ request, mine, pill, children }: Props): ReactElement {
   const { id, learner, course, note, nominatedAt, status, escalated } = request;
   const navigation = useAppNavigation();
@@ -32,14 +34,14 @@ export function RequestCard({ request, mine, pill, children }: Props): ReactElem
         onPress={() => navigation.navigate('ApprovalDetail', { id })}
         className="gap-3"
       >
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row items-center gap-2">
           <Avatar name={learner.name} />
           <View className="flex-1">
             <Text variant="heading" numberOfLines={2}>
               {learner.name}
             </Text>
             <Text variant="caption">
-              {learner.jobRole} · Nominated {dates.date(nominatedAt)}
+              {learner.jobRole} · {unbroken(`Nominated ${dates.date(nominatedAt)}`)}
             </Text>
           </View>
           <Pill {...(pill ?? (escalated ? OVERDUE_PILL : REQUEST_PILLS[status]))} />

@@ -1,6 +1,7 @@
 import type { EnrollmentDetail } from '@learning/core/contract/requestViews';
 import { MINUTE } from '@learning/core/rules/time';
 import type { ReactElement } from 'react';
+import { useUser } from '../../hooks/useSession';
 import { useDates, useNow } from '../../hooks/useTime';
 import { Notice } from '../Notice';
 import { holderName } from './wording';
@@ -14,6 +15,7 @@ interface Props {
 /** Where an enrollment stands, in a sentence or two. */
 export function StandingNotice({ enrollment, brief }: Props): ReactElement {
   const { status, ahead, heldSince, escalated, rejectReason, retryAt, dueAt, latest } = enrollment;
+  const user = useUser();
   const dates = useDates();
   const now = useNow(MINUTE);
   const moment = (at: string): string => `${dates.day(at)}, ${dates.time(at)}`;
@@ -24,7 +26,8 @@ export function StandingNotice({ enrollment, brief }: Props): ReactElement {
   const holder = ahead[0]?.holder;
 
   if (holder && heldSince) {
-    const name = holder.approver ? holderName(holder) : 'the admins';
+    const others = holder.approver ? holderName(holder) : 'the admins';
+    const name = holder.approver?.id === user.id && !holder.delegate ? 'you' : others;
     return (
       <Notice tone="warning" icon="timer-sand" title="Pending approval">
         {holder.canBeDecided ? `With ${name} since ${moment(heldSince)}.` : holder.note}

@@ -2,6 +2,7 @@ import type { Request, Step } from '@learning/core/contract/requestViews';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn } from '../../config/classNames';
+import { useIsDesk } from '../../hooks/useIsDesk';
 import { Text } from '../Text';
 import { StepMark, type StepState } from './StepMark';
 import { stepLabel } from './wording';
@@ -18,11 +19,11 @@ const AT_STEP: Partial<Record<Request['status'], StepState>> = {
   withdrawn: 'stopped',
 };
 
-/** A phone's width has room to name this many steps. A longer trail names the open one. */
-const MAX_NAMED = 2;
+/** How many steps there is room to name. A longer trail names the open one. */
+const MAX_NAMED = { phone: 2, desk: 5 };
 
 export function StepTrail({ request: { steps, step, status }, mine }: Props): ReactElement {
-  const roomy = steps.length <= MAX_NAMED;
+  const roomy = steps.length <= MAX_NAMED[useIsDesk() ? 'desk' : 'phone'];
   const stateOf = (order: number): StepState => {
     if (order === step) return AT_STEP[status] ?? 'done';
     return order < step ? 'done' : 'later';

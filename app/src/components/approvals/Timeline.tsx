@@ -74,6 +74,7 @@ export function PlannedSteps({ steps }: { steps: PlannedStep[] }): ReactElement 
 const LOG_STATES: Partial<Record<LogAction, StepState>> = {
   approved: 'done',
   waived: 'done',
+  assigned: 'done',
   rejected: 'rejected',
   withdrawn: 'stopped',
 };
@@ -81,7 +82,7 @@ const LOG_STATES: Partial<Record<LogAction, StepState>> = {
 function entriesOf(enrollment: EnrollmentDetail, dates: DateFormats): Entry[] {
   const { source, nominatedBy, learner, log, heldSince, status, completedAt, endedAt } = enrollment;
   const [open, ...later] = enrollment.ahead.map(plannedEntry);
-  const assigned = source === 'admin' && !log.some(entry => entry.action === 'waived');
+  const assigned = source === 'admin' && !log.some(entry => entry.action === 'assigned');
   const entries: Entry[] = [
     {
       state: 'done',
@@ -97,7 +98,7 @@ function entriesOf(enrollment: EnrollmentDetail, dates: DateFormats): Entry[] {
     })),
   ];
   if (open && heldSince) {
-    const caption = `${open.caption} · Waiting since ${dates.dayAndTime(heldSince)}`;
+    const caption = `${open.caption} · Since ${dates.date(heldSince)}, ${dates.time(heldSince)}`;
     entries.push({ ...open, state: 'current', caption }, ...later);
   }
   if (completedAt) {

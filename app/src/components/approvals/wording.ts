@@ -46,6 +46,7 @@ export function logTitle({ action, by, onBehalfOf, to }: LogEntry): string {
     escalated: 'The admins were told',
     restarted: `Restarted${actor}`,
     waived: `Enrolled${actor}`,
+    assigned: `Assigned${actor}`,
     delegated: `Delegated to ${holder}`,
     delegation_ended: 'Delegation ended',
   }[action];

@@ -30,7 +30,7 @@ export const peopleAdministrationModule: ServerModule = {
           user.role !== (known?.role ?? 'learner') ||
           (known && known.managerId !== user.managerId)
         ) {
-          await rerouteOpenRequests(tx);
+          await rerouteOpenRequests(tx, user.id);
         }
         return toUser(tx, user);
       }),
@@ -43,7 +43,7 @@ export const peopleAdministrationModule: ServerModule = {
           await releaseSeats(tx, { userId: id });
         }
         if ([changes.managerId, changes.role, changes.active].some(value => value !== undefined)) {
-          await rerouteOpenRequests(tx);
+          await rerouteOpenRequests(tx, id);
         }
         return readAccount(tx, id);
       }),
@@ -51,7 +51,7 @@ export const peopleAdministrationModule: ServerModule = {
     handle(peopleRoutes.disown, ({ scope, user, params: { id } }) =>
       scope.transact(async tx => {
         const report = await disownReport(tx, user, id);
-        await rerouteOpenRequests(tx);
+        await rerouteOpenRequests(tx, id);
         return report;
       }),
     ),

@@ -130,7 +130,9 @@ export function staleStep(request: EnrollmentDetail, step: number): Refusal | nu
   const sinceRestart = request.log.slice(
     request.log.findLastIndex(e => e.action === 'restarted') + 1,
   );
-  const decisions = sinceRestart.filter(e => ['approved', 'rejected', 'waived'].includes(e.action));
+  const decisions = sinceRestart.filter(e =>
+    ['approved', 'rejected', 'waived', 'assigned'].includes(e.action),
+  );
   const closing = request.step === null ? decisions.at(-1) : undefined;
   const decision = decisions.find(entry => entry.step === step) ?? closing;
   if (request.status === 'withdrawn') {

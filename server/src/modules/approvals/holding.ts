@@ -67,16 +67,19 @@ export const actingFor = sql`(
   select p.id from principals p where ${holds}
   order by p.id is distinct from r.approver_id, cardinality(p.path), p.id limit 1)`;
 
+const principalIds = sql`array(select id from principals)`;
 const actsAsAdmin = sql`(select bool_or(is_admin) from principals)`;
 
 /** With `principals`: the open requests that the viewer may decide. */
 export const inbox = sql`(
   select r.* from (
-    -- Only an admin's inbox needs a look at every open request.
-    select * from approval_requests where open and ${actsAsAdmin}
+    -- Three index scans that share no row narrow the requests; \`holds\` decides.
+    select * from approval_requests where open and approver_id = any(${principalIds})
     union all
-    select * from approval_requests
-    where open and not ${actsAsAdmin} and approver_id = any(array(select id from principals))
+    select * from approval_requests where open and ${actsAsAdmin} and approver_id is null
+    union all
+    select * from approval_requests r
+    where open and ${actsAsAdmin} and ${isEscalated} and approver_id <> all(${principalIds})
   ) r
   where exists (select from principals p where ${holds}))`;
 
@@ -86,7 +89,8 @@ export const holders = sql`(
     (select r.approver_id, true, array[r.approver_id] where r.approver_id is not null
       union all
       select id, false, array[id] from users
-      where role = 'admin' and active and id <> r.user_id and ${isWithAdmins})
+      where role = 'admin' and active and registered_at is not null
+        and id <> r.user_id and ${isWithAdmins})
     union all
     select handed.delegate_id, for_approver, path || handed.delegate_id
     from chain, lateral (

@@ -9,9 +9,10 @@ import { type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { likePatterns } from '../../platform/database/search';
-import { preparedSql } from '../../platform/database/statements';
+import { opaque, preparedSql } from '../../platform/database/statements';
 import { found } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
+import { wordPrefixes } from '../people/search';
 import { actingFor, inbox, principals, VIEWER } from './holding';
 import { logEntryJson, readLogEntry } from './log';
 import { named, readRequest, requestColumns, requestJoins } from './requestRows';
@@ -19,20 +20,25 @@ import { named, readRequest, requestColumns, requestJoins } from './requestRows'
 type Viewer = { id: string };
 export type Sequenced<Row> = Row & { seq: number };
 
-const PATTERNS = sql`${sql.placeholder('patterns')}::text[]`;
-const COURSE = sql`${sql.placeholder('courseId')}::uuid`;
-export const AFTER = sql`${sql.placeholder('after')}::bigint`;
+const PATTERNS = opaque('patterns', 'text[]');
+const COURSE = opaque('courseId', 'uuid');
+export const AFTER = opaque('after', 'bigint');
 export const LIMIT = sql`${sql.placeholder('limit')}::integer`;
 
+/** A search finds a learner or a course's title, which is the first line of its `search_text`. */
 export const matchesFilters = sql`
   (${COURSE} is null or r.course_id = ${COURSE})
-  and (cardinality(${PATTERNS}) = 0 or
-    (select search_text from users where id = r.user_id) || ' ' ||
-    (select search_text from courses where id = r.course_id) like all(${PATTERNS}))`;
+  and (cardinality(${PATTERNS}) = 0
+    or r.course_id in (
+      select id from courses where split_part(search_text, chr(10), 1) like all(${PATTERNS}))
+    or r.user_id in (
+      select id from users
+      where array_to_tsvector(search_words) @@ ${sql.placeholder('prefixes')}::tsquery))`;
 
 export const filterValues = (scope: Scope, query: RequestsQuery): Record<string, unknown> => ({
   now: scope.now,
   patterns: likePatterns(query.q),
+  prefixes: wordPrefixes(query.q ?? '') || null,
   courseId: query.courseId ?? null,
   after: readCursor(query.cursor, z.int()) ?? Number.MIN_SAFE_INTEGER,
   limit: query.limit + 1,

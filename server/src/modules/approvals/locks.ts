@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { preparedSql } from '../../platform/database/statements';
+import { opaque, preparedSql } from '../../platform/database/statements';
 import type { Scope } from '../../platform/scope';
 
 const ROUTING_LOCK = sql.raw('7202704');
@@ -7,7 +7,7 @@ const ROUTING_LOCK = sql.raw('7202704');
 const lockShared = preparedSql(sql`
   select pg_advisory_xact_lock_shared(${ROUTING_LOCK}) from (
     select count(*) from (
-      select from users where id = any(${sql.placeholder('userIds')}::uuid[])
+      select from users where id = any(${opaque('userIds', 'uuid[]')})
       order by id for no key update) learners) locked`);
 
 /**

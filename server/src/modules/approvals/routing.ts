@@ -1,13 +1,13 @@
 import type { WorkflowStep } from '@learning/core/rules/approval';
 import { type SQL, sql } from 'drizzle-orm';
-import { preparedSql } from '../../platform/database/statements';
+import { opaque, preparedSql } from '../../platform/database/statements';
 import type { Scope } from '../../platform/scope';
 import { approverOf, NOW } from './holding';
 import { type Held, heldAfter } from './notices';
 
 /** The ways a request reaches an approver. Callers hold `lockForRouting` or `lockAllRouting`. */
 
-export const IDS = sql`${sql.placeholder('ids')}::uuid[]`;
+export const IDS = opaque('ids', 'uuid[]');
 const STEPS = sql`${sql.placeholder('steps')}::jsonb`;
 const REASSIGNED_TO = sql`${sql.placeholder('approverId')}::uuid`;
 

@@ -47,6 +47,9 @@ export const approvalRequests = pgTable(
     index('approval_requests_by_age')
       .on(table.seq)
       .where(sql`${table.open}`),
+    index('approval_requests_by_wait')
+      .on(table.waitingSince)
+      .where(sql`${table.open}`),
     index('approval_requests_by_course')
       .on(table.courseId)
       .where(sql`${table.open}`),

@@ -79,12 +79,9 @@ export const assignCourse = (
     );
     await writeLog(
       tx,
-      enrollmentIds('admitted', 'updated').map(enrollmentId => ({
-        enrollmentId,
-        action: 'waived',
-        byId: admin.id,
-        comment: 'The course was assigned.',
-      })),
+      those('admitted', 'updated')
+        .filter(({ latest }) => latest?.source !== 'admin')
+        .map(({ latest }) => ({ enrollmentId: latest?.id, action: 'assigned', byId: admin.id })),
     );
     await tx.db
       .update(enrollments)

@@ -9,7 +9,7 @@ import {
 import { type Instant, toInstant } from '@learning/core/rules/time';
 import { sql } from 'drizzle-orm';
 import moment from 'moment-timezone';
-import { preparedSql } from '../../platform/database/statements';
+import { opaque, preparedSql } from '../../platform/database/statements';
 import type { Member } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
@@ -54,7 +54,7 @@ const selectStandings = preparedSql<Standing & { requiresApproval: boolean }>(sq
         where done.user_id = learner.id and done.course_id = needed.id and done.status = 'completed')
     ) end as "missingPrerequisites",
     ${latestJson} as latest
-  from courses c, unnest(${sql.placeholder('userIds')}::uuid[]) learner(id)
+  from courses c, unnest(${opaque('userIds', 'uuid[]')}) learner(id)
   where c.id = ${sql.placeholder('courseId')}`);
 
 /** One standing for each person, or none where there is no such course. */

@@ -20,10 +20,20 @@ export const searchColumns = ({
   name,
   email,
   department,
-}: Pick<UserRow, 'name' | 'email' | 'department'>): Pick<UserRow, 'searchText' | 'searchWords'> => ({
+}: Pick<UserRow, 'name' | 'email' | 'department'>): Pick<
+  UserRow,
+  'searchText' | 'searchWords'
+> => ({
   searchText: fold(`${name} ${email}`),
   searchWords: nameWords(`${name} ${email} ${department}`).filter(word => word.length <= 200),
 });
+
+/** A `tsquery` for `search_words`. It is empty where the query holds no word. */
+export const wordPrefixes = (query: string): string =>
+  queryWords(query)
+    .slice(0, MAX_QUERY_WORDS)
+    .map(word => `'${word}':*`)
+    .join(' & ');
 
 /**
  * Queries that use this are not prepared: for a common word the planner walks the names in order,
@@ -33,12 +43,10 @@ export function matching(query = ''): SQL | undefined {
   if (query === '') {
     return undefined;
   }
-  const prefixes = queryWords(query)
-    .slice(0, MAX_QUERY_WORDS)
-    .map(word => `'${word}':*`);
-  return prefixes.length === 0
+  const prefixes = wordPrefixes(query);
+  return prefixes === ''
     ? sql`false`
-    : sql`array_to_tsvector(${users.searchWords}) @@ ${prefixes.join(' & ')}::tsquery`;
+    : sql`array_to_tsvector(${users.searchWords}) @@ ${prefixes}::tsquery`;
 }
 
 export function pastCursor(cursor: string | undefined): SQL | undefined {

@@ -43,3 +43,10 @@ export async function queryRows<Row = never>({ db }: { db: Db }, query: SQL): Pr
 /** A timestamp as an `Instant`, for written-out SQL and for values inside JSON. */
 export const isoText = (timestamp: SQL): SQL =>
   sql`to_char((${timestamp}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/**
+ * A placeholder whose value the planner cannot see. Shown a list's length or a limit, PostgreSQL
+ * finds a cheaper-looking plan for it, and so plans a prepared statement anew on every run.
+ */
+export const opaque = (name: string, type: string): SQL =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
