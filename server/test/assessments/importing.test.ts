@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { fileForm } from '../support/client';
 import { startCompany } from '../support/company';
 import { givenCourse } from '../support/given';
+import { sheetRows, workbook } from '../support/workbook';
 
 const company = await startCompany();
 const { admin } = company;
@@ -43,6 +44,17 @@ test('a sheet names keys by letter, number or text, and an unclear one is report
   ]);
   expect(problems.map(({ row }) => row)).toEqual([5, 6, 7]);
   expect(problems[0].message).toContain("Use the option's letter");
+});
+
+test('a workbook is read from the sheet that holds the questions', async () => {
+  const questions = sheetRows([
+    ['Question', 'Options', 'Correct'],
+    ['Which are exits?', 'Door | Lift | Stairs', 'A, C'],
+  ]);
+  const { items } = await preview('quiz.xlsx', workbook(sheetRows([['Read me']]), questions));
+  expect(items).toMatchObject([
+    { type: 'multi', options: ['Door', 'Lift', 'Stairs'], correct: [0, 2] },
+  ]);
 });
 
 test('GIFT keeps feedback, undoes escapes and names what does not fit', async () => {
