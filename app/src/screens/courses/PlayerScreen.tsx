@@ -1,5 +1,5 @@
 import type { CourseDetail } from '@learning/core/contract/courses';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { WithCourse } from '../../components/courses/WithCourse';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -8,18 +8,39 @@ import { useAppNavigation } from '../../navigation/screens';
 import { LessonScreen } from './LessonScreen';
 import { ModulesScreen } from './ModulesScreen';
 
+const ADDRESS_DELAY_MS = 100;
+
+/** Changing the address redraws the whole navigator, so it follows once the lesson is on the screen. */
+function useShownModule(addressed?: string): [string | undefined, (id?: string) => void] {
+  const navigation = useAppNavigation();
+  const [shown, show] = useState(addressed);
+  const [followed, follow] = useState(addressed);
+  if (addressed !== followed) {
+    follow(addressed);
+    show(addressed);
+  }
+  useEffect(() => {
+    if (shown === addressed) return;
+    const timer = setTimeout(() => navigation.setParams({ moduleId: shown }), ADDRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [shown, addressed, navigation]);
+  return [shown, show];
+}
+
 function Player({ course, moduleId }: { course: CourseDetail; moduleId?: string }): ReactElement {
   const navigation = useAppNavigation();
   const progress = useCourseProgress(course);
-  const module = course.modules.find(({ id }) => id === moduleId);
+  const [shownId, show] = useShownModule(moduleId);
+  const module = course.modules.find(({ id }) => id === shownId);
 
   function go(nextId?: string): void {
     const beneath = navigation.getState().routes.at(-2);
-    const cameFromList = beneath?.name === 'Player' && (beneath.params as { courseId: string }).courseId === course.id;
+    const cameFromList =
+      beneath?.name === 'Player' && (beneath.params as { courseId: string }).courseId === course.id;
     if (!nextId && cameFromList) {
       navigation.goBack();
     } else {
-      navigation.setParams({ moduleId: nextId });
+      show(nextId);
     }
   }
 
@@ -30,15 +51,28 @@ function Player({ course, moduleId }: { course: CourseDetail; moduleId?: string 
           icon="lock"
           title="The modules open when you join"
           hint="The course's page shows how to join, and where your nomination stands."
-          action={{ label: 'Go to the course', onPress: () => navigation.replace('CourseDetail', { id: course.id }) }}
+          action={{
+            label: 'Go to the course',
+            onPress: () => navigation.replace('CourseDetail', { id: course.id }),
+          }}
         />
       </Screen>
     );
   }
-  return module ? <LessonScreen course={course} module={module} progress={progress} onGo={go} /> : <ModulesScreen course={course} progress={progress} />;
+  return module ? (
+    <LessonScreen course={course} module={module} progress={progress} onGo={go} />
+  ) : (
+    <ModulesScreen course={course} progress={progress} />
+  );
 }
 
-export default function PlayerScreen({ courseId, moduleId }: { courseId: string; moduleId?: string }): ReactElement {
+export default function PlayerScreen({
+  courseId,
+  moduleId,
+}: {
+  courseId: string;
+  moduleId?: string;
+}): ReactElement {
   return (
     <WithCourse id={courseId} title="Modules">
       {course => <Player course={course} moduleId={moduleId} />}
