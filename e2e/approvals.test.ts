@@ -9,6 +9,7 @@ import {
   inboxOf,
   MANAGER,
   named,
+  noticesOf,
 } from '../server/test/approvals/given';
 import { enroll, givenCourse } from '../server/test/support/given';
 import {
@@ -49,8 +50,9 @@ test('check 2: nominating for a course that needs approval is pending, and the m
   await screenshot(page, 'nomination-pending');
   expect((await learner.get('/enrollments')).items).toMatchObject([{ status: 'pending_approval' }]);
 
-  const managers = await openApp(company, { as: manager, path: '/approvals' });
-  await tap(managers, /^Open Jonas Berg/);
+  const [notice] = await noticesOf(company, manager, 'approval_requested');
+  expect(notice.body).toBe('Jonas Berg · Forecasting Call Volume');
+  const managers = await openApp(company, { as: manager, path: notice.link.replace('app:/', '') });
   await see(
     managers,
     'I take over the rota in spring.',
@@ -228,4 +230,11 @@ test('an admin edits a workflow, oversees open requests and assigns a course', a
   expect((await learner.get('/enrollments')).items).toMatchObject([
     { status: 'active', source: 'admin' },
   ]);
+
+  await page.goto(new URL(`/admin/person/${learner.id}`, page.url()).href);
+  await tap(page, /^Forecasting Call Volume/);
+  await see(page, 'Assigned by Amira Haddad');
+  await tap(page, 'Withdraw Jonas');
+  await tap(sheet(page), 'Withdraw');
+  await see(page, 'Withdrawn by Amira Haddad');
 });

@@ -15,6 +15,7 @@ export const ENROLLMENT_CHANGED: Tag[] = [
 
 export const enrollmentApi = addEndpoints(({ query, paged, mutation }) => ({
   myCourses: paged(enrollmentRoutes.list, { provides: ['Enrollment'], offline: true }),
+  coursesOfPerson: paged(enrollmentRoutes.list, { provides: ['Enrollment'] }),
   enrollment: query(enrollmentRoutes.get, { provides: ['Enrollment'] }),
   nomination: query(enrollmentRoutes.nomination, {
     provides: ['Enrollment', 'Workflow', 'Course'],
@@ -30,6 +31,7 @@ export const enrollmentApi = addEndpoints(({ query, paged, mutation }) => ({
 
 export const {
   useMyCoursesInfiniteQuery,
+  useCoursesOfPersonInfiniteQuery,
   useEnrollmentQuery,
   useNominationQuery,
   useNominateMutation,

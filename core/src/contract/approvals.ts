@@ -24,7 +24,8 @@ export const verdictInput = z
   })
   // Invisible characters are not a reason.
   .refine(
-    ({ decision, reason }) => decision !== 'reject' || /[^\s\p{C}\p{DI}]/u.test(reason ?? ''),
+    ({ decision, reason }) =>
+      decision !== 'reject' || /[^\s\p{C}\p{Default_Ignorable_Code_Point}]/u.test(reason ?? ''),
     {
       path: ['reason'],
       error: 'Give a reason to reject this nomination.',

@@ -44,8 +44,8 @@ class Model {
   open = new Map();
   steps = [MANAGER];
 
-  approverOf({ learner, steps, step, reassignedTo }) {
-    const { approverType, person } = steps[step - 1];
+  approverOf({ learner, steps, step: at, reassignedTo }) {
+    const { approverType, person } = steps[at - 1];
     const usual = { manager: learner.manager, managers_manager: learner.manager?.manager, person }[
       approverType
     ];

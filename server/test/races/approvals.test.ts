@@ -92,3 +92,22 @@ test('sweeps on several servers at once send one reminder', async () => {
   await times(4, () => company.runTimedWork());
   expect(await noticesOf(company, manager, 'approval_reminder')).toHaveLength(1);
 });
+
+test('two assignments and the nominations racing them leave each person one active place', async () => {
+  const { manager, course } = await givenTeam(company);
+  const team = await times(8, () => company.hire({ manager }));
+  const assign = () =>
+    company.admin.post(`/courses/${course.id}/assignments`, { userIds: team.map(({ id }) => id) });
+  await Promise.all([
+    ...team.map(person => person.tries.post('/enrollments', { courseId: course.id })),
+    assign(),
+    assign(),
+  ]);
+  for (const person of team) {
+    expect((await person.get('/enrollments')).items).toMatchObject([
+      { status: 'active', source: 'admin' },
+    ]);
+    expect(await noticesOf(company, person, 'course_assigned')).toHaveLength(1);
+  }
+  expect(await inboxOf(manager)).toEqual([]);
+});

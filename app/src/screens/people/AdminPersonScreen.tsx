@@ -1,6 +1,7 @@
 import { ROLES, userChanges, type Account, type Role } from '@learning/core/contract/people';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { PersonCourses } from '../../components/approvals/PersonCourses';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormPicker, FormRadioField, FormTextField } from '../../components/FormFields';
@@ -95,6 +96,7 @@ function Editor({ account }: { account: Account }): ReactElement {
           <Notice tone="warning">{peopleCount(reportCount)} will need a new manager.</Notice>
         )}
       </Card>
+      <PersonCourses userId={id} />
       <AccessCard account={account} />
     </FormScreen>
   );

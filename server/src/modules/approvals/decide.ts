@@ -13,7 +13,7 @@ import { enrollmentDetail } from './enrollmentDetail';
 import { actingFor, principals } from './holding';
 import { lockForRouting } from './locks';
 import { writeLog } from './log';
-import { holderNotices, learnerNotice, nowWith } from './notices';
+import { type Held, holderNotices, learnerNotice, nowWith } from './notices';
 import { advanceRequests, IDS } from './routing';
 
 export interface NamedStep {
@@ -52,14 +52,15 @@ const selectDecidable = preparedSql<Decidable>(sql`
 
 /**
  * Applies `verdict` to each named step that is open and `decider`'s, and answers those requests'
- * ids with the notices to send. The caller holds `lockForRouting` for their learners.
+ * ids, those that went on to a next step, and the learners' notices. The caller holds
+ * `lockForRouting` for the learners.
  */
 export async function applyVerdict(
   tx: Scope,
   decider: Member,
   named: NamedStep[],
   verdict: Verdict,
-): Promise<{ decidedIds: string[]; notices: Notice[] }> {
+): Promise<{ decidedIds: string[]; advanced: Held[]; notices: Notice[] }> {
   const idsOf = (list: NamedStep[]) => list.map(request => request.id);
   const held = await selectDecidable(tx, { ids: idsOf(named), viewerId: decider.id, now: tx.now });
   const requests = held.filter(({ id, step }) => named.some(n => n.id === id && n.step === step));
@@ -100,6 +101,7 @@ export async function applyVerdict(
 
   return {
     decidedIds: idsOf(requests),
+    advanced,
     notices: [
       ...ending.map(request =>
         learnerNotice(
@@ -117,7 +119,6 @@ export async function applyVerdict(
           nowWith(request),
         ),
       ),
-      ...holderNotices('approval_requested', advanced),
     ],
   };
 }
@@ -175,8 +176,8 @@ export const decide = (
       tx,
       named.map(({ id }) => id),
     );
-    const { decidedIds, notices } = await applyVerdict(tx, decider, named, verdict);
-    await notify(tx, notices);
+    const { decidedIds, advanced, notices } = await applyVerdict(tx, decider, named, verdict);
+    await notify(tx, [...notices, ...holderNotices('approval_requested', advanced)]);
     const refusals = new Map<string, Refusal>();
     for (const refused of named.filter(({ id }) => !decidedIds.includes(id))) {
       refusals.set(refused.id, await whyRefused(tx, decider, refused));

@@ -1,6 +1,6 @@
 import type { EnrollmentDetail } from '@learning/core/contract/requestViews';
 import { isOpen, retryAt } from '@learning/core/rules/nomination';
-import { type Instant, toInstant } from '@learning/core/rules/time';
+import { toInstant } from '@learning/core/rules/time';
 import { sql } from 'drizzle-orm';
 import { preparedSql } from '../../platform/database/statements';
 import type { Member } from '../../platform/http/endpoint';
@@ -13,6 +13,7 @@ import { planJson, readPlan, type StoredPlan } from './plannedSteps';
 import {
   courseJson,
   holderJson,
+  instantOrNull,
   learnerJson,
   named,
   namedSteps,
@@ -53,8 +54,6 @@ const selectDetail = preparedSql<Row>(sql`
   left join approval_requests r on r.id = e.id
   where e.id = ${sql.placeholder('id')}`);
 
-const orNull = (moment: string | null): Instant | null => moment && toInstant(moment);
-
 /** An admin's assignment can be ended only by an admin other than its learner. */
 export const mayWithdraw = (
   viewer: Member,
@@ -76,13 +75,13 @@ export async function enrollmentDetail(
     await assertMaySee(scope, viewer, row.userId);
   }
   const open = row.steps.find(step => step.order === row.step);
-  const endedAt = orNull(row.endedAt);
+  const endedAt = instantOrNull(row.endedAt);
   return {
     ...row,
     nominatedAt: toInstant(row.nominatedAt),
-    completedAt: orNull(row.completedAt),
-    dueAt: orNull(row.dueAt),
-    heldSince: orNull(row.heldSince),
+    completedAt: instantOrNull(row.completedAt),
+    dueAt: instantOrNull(row.dueAt),
+    heldSince: instantOrNull(row.heldSince),
     endedAt,
     retryAt: retryAt({ status: row.status, endedAt }),
     ahead: open && holder ? readPlan([{ ...open, holder }, ...later]) : [],

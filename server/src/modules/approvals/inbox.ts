@@ -23,7 +23,7 @@ export type Sequenced<Row> = Row & { seq: number };
 const PATTERNS = opaque('patterns', 'text[]');
 const COURSE = opaque('courseId', 'uuid');
 export const AFTER = opaque('after', 'bigint');
-export const LIMIT = sql`${sql.placeholder('limit')}::integer`;
+export const LIMIT = opaque('limit', 'integer');
 
 /** A search finds a learner or a course's title, which is the first line of its `search_text`. */
 export const matchesFilters = sql`

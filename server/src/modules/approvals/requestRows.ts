@@ -1,6 +1,6 @@
 import type { Holder, Request } from '@learning/core/contract/requestViews';
 import type { ApproverType } from '@learning/core/rules/approval';
-import { toInstant } from '@learning/core/rules/time';
+import { type Instant, toInstant } from '@learning/core/rules/time';
 import { type SQL, sql } from 'drizzle-orm';
 import { holders, isEscalated } from './holding';
 
@@ -30,6 +30,8 @@ export const requestJoins = sql`
   join enrollments e on e.id = r.id
   join users learner on learner.id = r.user_id
   join courses c on c.id = r.course_id`;
+
+export const instantOrNull = (stored: string | null): Instant | null => stored && toInstant(stored);
 
 export const readRequest = <Row extends Request>(row: Row): Row => ({
   ...row,

@@ -16,7 +16,7 @@ import { notify } from '../notifications/notify';
 import { users } from '../people/tables';
 import { audienceOf, tally } from './assignees';
 import { createEnrollments } from './createEnrollments';
-import { assertDueLater, dueSentence, placeNomination } from './nominate';
+import { announce, assertDueLater, dueSentence, placeNomination } from './nominate';
 import { visibleStanding } from './standings';
 import { enrollments } from './tables';
 
@@ -100,7 +100,7 @@ export const assignCourse = (
 
     if (those('nominated').length > 0) {
       const own = await visibleStanding(tx, courseId, admin);
-      await notify(tx, (await placeNomination(tx, admin, own, { dueAt })).notices);
+      await announce(tx, [await placeNomination(tx, admin, own, { dueAt })]);
     }
     return tally(assignees.map(({ effect }) => ({ effect, people: 1 })));
   });

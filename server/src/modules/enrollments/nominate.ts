@@ -7,7 +7,7 @@ import { recordActivity } from '../activity/recordActivity';
 import { resumeKeptWork } from '../approvals/closeRequests';
 import { applyVerdict } from '../approvals/decide';
 import { lockForRouting } from '../approvals/locks';
-import { holderNotices, learnerNotice } from '../approvals/notices';
+import { type Held, holderNotices, learnerNotice } from '../approvals/notices';
 import { openRequest } from '../approvals/routing';
 import { type Notice, notify } from '../notifications/notify';
 import { createEnrollments, reloadEnrollment } from './createEnrollments';
@@ -27,16 +27,33 @@ export function assertDueLater(scope: Scope, dueAt: Instant | null | undefined):
 export const dueSentence = (scope: Scope, dueAt: Instant | null | undefined): string =>
   dueAt ? ` It is due on ${showMoment(scope, dueAt)}.` : '';
 
+export interface Placed {
+  enrollment: Enrollment;
+  /** Its request, while that waits for someone. */
+  held: Held[];
+  toLearner: Notice[];
+}
+
+/** Announced together, many nominations reach an approver as one notice. */
+export const announce = (tx: Scope, placed: Placed[]): Promise<void> =>
+  notify(tx, [
+    ...holderNotices(
+      'approval_requested',
+      placed.flatMap(({ held }) => held),
+    ),
+    ...placed.flatMap(({ toLearner }) => toLearner),
+  ]);
+
 /**
- * Nominates someone whose standing allows it. The caller holds `lockForRouting` and sends the
- * notices.
+ * Nominates someone whose standing allows it. The caller holds `lockForRouting` and calls
+ * `announce`.
  */
 export async function placeNomination(
   tx: Scope,
   nominator: Member,
   standing: Standing,
   { note, dueAt = null }: Wishes,
-): Promise<{ enrollment: Enrollment; notices: Notice[] }> {
+): Promise<Placed> {
   const { userId, courseId, title, steps } = standing;
   const byManager = nominator.id !== userId;
   const [created] = await createEnrollments(tx, [standing], {
@@ -49,30 +66,31 @@ export async function placeNomination(
   });
   const enrollment = found(created);
   await recordActivity(tx, [{ userId, type: 'nominated', refId: courseId, title }]);
-  const held = steps.length > 0 ? await openRequest(tx, enrollment.id, steps) : [];
-  let notices = holderNotices('approval_requested', held);
+  let held = steps.length > 0 ? await openRequest(tx, enrollment.id, steps) : [];
   const resumed = steps.length === 0 && standing.latest !== null;
   if (resumed) {
     await resumeKeptWork(tx, [enrollment]);
   }
   if (!byManager) {
-    return { enrollment: resumed ? await reloadEnrollment(tx, standing) : enrollment, notices };
+    return {
+      enrollment: resumed ? await reloadEnrollment(tx, standing) : enrollment,
+      held,
+      toLearner: [],
+    };
   }
 
   if (held.some(request => request.holderIds.includes(nominator.id))) {
     const first = { id: enrollment.id, step: 1 };
     const approval = await applyVerdict(tx, nominator, [first], { decision: 'approve' });
-    notices = approval.notices.filter(notice => notice.userId !== userId);
+    held = approval.advanced;
   }
   const current = await reloadEnrollment(tx, standing);
   const state = current.status === 'pending_approval' ? 'waits for approval' : 'is ready to start';
   const body = `“${title}” ${state}.${dueSentence(tx, dueAt)}`;
   return {
     enrollment: current,
-    notices: [
-      ...notices,
-      learnerNotice(current, 'nominated', `${nominator.name} nominated you`, body),
-    ],
+    held,
+    toLearner: [learnerNotice(current, 'nominated', `${nominator.name} nominated you`, body)],
   };
 }
 
@@ -90,7 +108,7 @@ export const nominate = (
     if (obstacle) {
       throw conflict(obstacle.code, obstacle.message);
     }
-    const { enrollment, notices } = await placeNomination(tx, nominator, standing, wishes);
-    await notify(tx, notices);
-    return enrollment;
+    const placed = await placeNomination(tx, nominator, standing, wishes);
+    await announce(tx, [placed]);
+    return placed.enrollment;
   });

@@ -6,13 +6,14 @@ import {
   nominationObstacle,
   type Obstacle,
 } from '@learning/core/rules/nomination';
-import { type Instant, toInstant } from '@learning/core/rules/time';
+import type { Instant } from '@learning/core/rules/time';
 import { sql } from 'drizzle-orm';
 import moment from 'moment-timezone';
 import { opaque, preparedSql } from '../../platform/database/statements';
 import type { Member } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
+import { instantOrNull } from '../approvals/requestRows';
 
 export type Latest = KeptWork & Pick<Enrollment, 'id' | 'status' | 'source' | 'endedAt' | 'dueAt'>;
 
@@ -34,10 +35,12 @@ const latestJson = sql`(
     'extraAttempts', e.extra_attempts, 'extraMinutes', e.extra_minutes)
   from enrollments e where e.user_id = learner.id and e.course_id = c.id and e.latest)`;
 
-const orNull = (value: string | null): Instant | null => value && toInstant(value);
-
 const readLatest = (latest: Latest | null): Latest | null =>
-  latest && { ...latest, endedAt: orNull(latest.endedAt), dueAt: orNull(latest.dueAt) };
+  latest && {
+    ...latest,
+    endedAt: instantOrNull(latest.endedAt),
+    dueAt: instantOrNull(latest.dueAt),
+  };
 
 // A prerequisite that is no longer published cannot be taken, so it does not block.
 const selectStandings = preparedSql<Standing & { requiresApproval: boolean }>(sql`
@@ -65,8 +68,8 @@ export async function readStandings(
 ): Promise<Standing[]> {
   return (await selectStandings(scope, { courseId, userIds })).map(row => ({
     ...row,
-    opensAt: orNull(row.opensAt),
-    closesAt: orNull(row.closesAt),
+    opensAt: instantOrNull(row.opensAt),
+    closesAt: instantOrNull(row.closesAt),
     steps: stepsInForce(row.requiresApproval, row.steps),
     latest: readLatest(row.latest),
   }));

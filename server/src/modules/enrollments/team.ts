@@ -5,10 +5,9 @@ import { and, inArray } from 'drizzle-orm';
 import type { Member } from '../../platform/http/endpoint';
 import type { Scope } from '../../platform/scope';
 import { lockForRouting } from '../approvals/locks';
-import { type Notice, notify } from '../notifications/notify';
 import { findColleagues, isBelow, type Search } from '../people/search';
 import { users } from '../people/tables';
-import { assertDueLater, placeNomination, type Wishes } from './nominate';
+import { announce, assertDueLater, type Placed, placeNomination, type Wishes } from './nominate';
 import { obstacleFor, visibleStanding, readStandings } from './standings';
 
 export const NOT_IN_TEAM = 'You can nominate only yourself and people in your team.';
@@ -61,7 +60,7 @@ export const nominateTeam = (
     const teamIds = await teamAmong(tx, manager, userIds);
     await lockForRouting(tx, teamIds);
     const outcomes = new Map(userIds.map(id => [id, { id, ok: false, message: NOT_IN_TEAM }]));
-    const notices: Notice[] = [];
+    const nominations: Placed[] = [];
     for (const standing of await readStandings(tx, courseId, teamIds)) {
       const id = standing.userId;
       const obstacle = obstacleFor(tx, standing, manager);
@@ -72,8 +71,8 @@ export const nominateTeam = (
       const placed = await placeNomination(tx, manager, standing, wishes);
       const pending = placed.enrollment.status === 'pending_approval';
       outcomes.set(id, { id, ok: true, message: pending ? 'Waiting for approval' : 'Enrolled' });
-      notices.push(...placed.notices);
+      nominations.push(placed);
     }
-    await notify(tx, notices);
+    await announce(tx, nominations);
     return [...outcomes.values()];
   });
