@@ -57,4 +57,6 @@ module.exports = {
   globalSetup: path.join(support, 'startServer.js'),
   globalTeardown: path.join(support, 'stopServer.js'),
   testTimeout: 60_000,
+  // The app's store has no way to stop, and its timers outlive the last test.
+  forceExit: true,
 };
