@@ -6,6 +6,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { useCameraDevice, useCameraPermission } from 'react-native-vision-camera';
 import { CodeScanner } from 'react-native-vision-camera-barcode-scanner';
+import * as toasts from '../src/components/Toast';
 import { messageArrived } from '../src/device/pushChannel';
 import { clearReminders, replaceReminders } from '../src/device/reminders';
 import { renderApp, restartApp, setOnline, tap } from './support/app';
@@ -16,6 +17,11 @@ beforeEach(() => {
   phoneCalendar.permission = 'authorized';
   phoneCalendar.events.clear();
 });
+
+// A toast can come and go while a cold run compiles the screens that the app preloads.
+const showToast = jest.spyOn(toasts, 'showToast');
+const toasted = (words: string) =>
+  waitFor(() => expect(showToast.mock.calls.join()).toContain(words));
 
 const fromNow = (ms: number) => toInstant(Date.now() + ms);
 
@@ -55,13 +61,13 @@ test('one calendar entry and two reminders follow a session through a move and a
   await renderApp({ as: learner, link });
   phoneCalendar.permission = 'denied';
   await tap('Add to device calendar');
-  await screen.findByText(/stays in the app only/);
+  await toasted('stays in the app only');
   expect(phoneCalendar.events.size).toBe(0);
 
   phoneCalendar.permission = 'authorized';
   await tap('Add to device calendar');
   await tap('In your device calendar');
-  await screen.findByText('Already in your calendar');
+  await toasted('Already in your calendar');
   const entries = () => [...phoneCalendar.events.values()];
   expect(entries()).toMatchObject([
     { title: 'Fire drill', location: 'Yard', calendarId: '7', startDate: session.startAt },
