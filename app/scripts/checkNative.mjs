@@ -40,7 +40,10 @@ function checkFolders(scratch) {
   node([expo, 'prebuild', '--no-install'], scratch);
   const stale = PLATFORMS.flatMap(platform =>
     filesIn(path.join(scratch, platform)).map(file => path.join(platform, file)),
-  ).filter(file => comparable(path.join(scratch, file)) !== comparable(path.join(app, file)));
+  )
+    // Xcode makes this itself, and the template keeps it out of git.
+    .filter(file => !file.includes('project.xcworkspace'))
+    .filter(file => comparable(path.join(scratch, file)) !== comparable(path.join(app, file)));
   assert.deepEqual(
     stale,
     [],
