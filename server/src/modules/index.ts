@@ -22,6 +22,7 @@ import { catalogModule } from './catalog/routes';
 import { progressModule } from './progress/routes';
 import { homeModule } from './home/routes';
 import { importsModule } from './imports/previews';
+import { mailModule } from './mail/sendMail';
 import { peopleModule } from './people/routes';
 import { reportsModule } from './reports/routes';
 import { sessionsModule } from './sessions/routes';
@@ -49,6 +50,7 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   withdrawalModule,
   sessionsModule,
   calendarModule,
+  mailModule,
   importsModule({ people: commitPeople, questions: commitQuestions }),
   catalogModule,
   progressModule,

@@ -31,6 +31,10 @@ const environment = z.object({
   /** A Janus video server, which lifts the limit on a virtual session's seats. */
   JANUS_URL: z.url().optional(),
 
+  /** The company's mail server. Without it no email is sent. */
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().includes('@', 'Use an email address').optional(),
+
   OIDC_ISSUER: z.url().optional(),
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_SCOPES: z.string().default('openid email profile'),
