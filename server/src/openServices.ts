@@ -6,12 +6,16 @@ import { oidcIdentity } from './modules/signIn/oidcIdentity';
 import { systemClock } from './platform/clock';
 import type { Database } from './platform/database/Database';
 import { openPostgres } from './platform/database/postgres';
+import { assertNotNewer } from './platform/database/schemaVersion';
 import { sharedKey } from './platform/database/serverKeys';
 import { diskStore } from './platform/files/diskStore';
+import type { FileStore } from './platform/files/FileStore';
+import { outageBehind } from './platform/outages';
 import type { Services } from './platform/scope';
 import type { Settings } from './platform/settings';
+import { StartupError } from './platform/StartupError';
 
-async function openDatabase(settings: Settings, inMemory: boolean): Promise<Database> {
+async function connect(settings: Settings, inMemory: boolean): Promise<Database> {
   if (settings.DATABASE_URL && !inMemory) {
     return openPostgres(settings.DATABASE_URL);
   }
@@ -25,16 +29,36 @@ function throwawayFolder(): string {
   return folder;
 }
 
+export interface Storage {
+  database: Database;
+  files: FileStore;
+}
+
+/** The database as it stands, not migrated, and the file store. */
+export async function openStorage(settings: Settings, inMemory = false): Promise<Storage> {
+  const database = await connect(settings, inMemory);
+  try {
+    await assertNotNewer(database);
+  } catch (error) {
+    await database.close();
+    throw outageBehind(error)?.code === 'unavailable'
+      ? new StartupError("The database at DATABASE_URL can't be reached. Check that it is running.")
+      : error;
+  }
+  const folder = inMemory ? throwawayFolder() : join(settings.DATA_DIR, 'files');
+  return { database, files: diskStore(folder) };
+}
+
 export async function openServices(settings: Settings, inMemory = false): Promise<Services> {
   const identity = settings.demo ? demoIdentity : oidcIdentity(settings);
-  const database = await openDatabase(settings, inMemory);
+  const { database, files } = await openStorage(settings, inMemory);
   await database.migrate();
   return {
     settings,
     clock: systemClock,
     database,
     linkKey: await sharedKey(database.db, 'links'),
-    files: diskStore(inMemory ? throwawayFolder() : join(settings.DATA_DIR, 'files')),
+    files,
     identity,
   };
 }

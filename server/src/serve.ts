@@ -1,5 +1,6 @@
 import { buildServer } from './buildServer';
 import { claimDatabase } from './platform/database/installation';
+import { listen } from './platform/http/transport';
 import { startJobs } from './platform/jobs';
 import { openScope, type Services } from './platform/scope';
 
@@ -19,7 +20,7 @@ export async function serve(services: Services): Promise<void> {
 
   const { app, timedWork } = await buildServer(services);
   const jobs = await startJobs(services, timedWork, app.log);
-  const address = await app.listen({ host: settings.HOST, port: settings.PORT });
+  const address = await listen(app, settings);
   if (settings.PORT === 0) {
     settings.PUBLIC_URL = address;
   }

@@ -9,9 +9,21 @@ const list = z.string().transform(value =>
     .filter(Boolean),
 );
 
+const proxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'List addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8',
+);
+
+/** Zero is no limit. */
+const callsPerMinute = z.coerce.number().int().min(0).default(60_000);
+
 const environment = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('0.0.0.0'),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  /** The proxies whose `X-Forwarded-For` is believed. */
+  TRUST_PROXY: list.pipe(z.array(proxyAddress)).optional(),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   PUBLIC_URL: z
@@ -19,6 +31,12 @@ const environment = z.object({
     .transform(url => new URL(url).origin)
     .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^\S{16,200}$/, 'Use 16 to 200 characters, without spaces')
+    .optional(),
+  RATE_LIMIT_PER_PERSON: callsPerMinute,
+  RATE_LIMIT_PER_ADDRESS: callsPerMinute,
 
   COMPANY_NAME: z.string(),
   TIME_ZONE: z
@@ -45,6 +63,8 @@ const environment = z.object({
 });
 
 const DEMO_DEFAULTS = {
+  RATE_LIMIT_PER_PERSON: '0',
+  RATE_LIMIT_PER_ADDRESS: '0',
   COMPANY_NAME: 'Example Company',
   TIME_ZONE: moment.tz.guess(),
   ALLOWED_DOMAINS: 'example.com',

@@ -14,6 +14,7 @@ export function openPostgres(url: string): Database {
   const pool = new pg.Pool({
     connectionString: url,
     options: '-c jit=off',
+    connectionTimeoutMillis: 30_000,
     idleTimeoutMillis: 300_000,
   });
   // A broken connection fails its query and leaves the pool. Unheard, the event would end the process.

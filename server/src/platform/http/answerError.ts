@@ -1,5 +1,6 @@
 import { NOT_FOUND } from '@learning/core/contract/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { outageBehind } from '../outages';
 import { notFound, Refusal } from '../refusals';
 
 function fromValidation({ validation = [], validationContext }: FastifyError): Refusal {
@@ -42,7 +43,12 @@ export function answerError(
     void reply.code(status).send({ code, message, fields });
     return;
   }
-  request.log.error({ err: error }, 'A request failed');
+  request.log.error({ err: error, req: request }, 'A request failed');
+  const outage = outageBehind(error);
+  if (outage) {
+    void reply.code(503).header('retry-after', 30).send(outage);
+    return;
+  }
   void reply
     .code(500)
     .send({ code: 'server_error', message: 'Something went wrong on our side. Try again.' });

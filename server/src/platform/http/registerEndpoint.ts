@@ -6,6 +6,7 @@ import * as z from 'zod';
 import { openScope, type Services } from '../scope';
 import { admit, bearerToken } from './access';
 import type { Authenticate, Caller, Endpoint } from './endpoint';
+import type { Throttle } from './rateLimits';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -33,7 +34,7 @@ export function registerEndpoint(
   app: FastifyInstance,
   { route, handler }: Endpoint,
   services: Services,
-  authenticate: Authenticate,
+  { authenticate, throttle }: { authenticate: Authenticate; throttle: Throttle },
 ): void {
   const { access } = route;
   app.route({
@@ -44,9 +45,11 @@ export function registerEndpoint(
     async onRequest(request, reply) {
       const scope = openScope(services);
       reply.header('x-server-time', scope.now).header('cache-control', 'no-store');
+      const token = access !== 'public' && bearerToken(request.headers.authorization);
+      request.caller = token ? await authenticate(scope, token) : undefined;
+      await throttle(request, reply);
       if (access !== 'public') {
-        const token = bearerToken(request.headers.authorization);
-        request.caller = admit(access, token ? await authenticate(scope, token) : undefined);
+        admit(access, request.caller);
       }
     },
     preValidation(request, _reply, done) {
