@@ -35,10 +35,12 @@ export const courseScreens = {
   Certificates: screen({
     path: 'certificates',
     title: 'Certificates',
+    load: () => import('../../screens/certificates/CertificatesScreen'),
   }),
   Certificate: screen<{ id: string }>({
     path: LINK_PATHS.certificate,
     title: 'Certificate',
+    load: () => import('../../screens/certificates/CertificateScreen'),
   }),
   AdminCourses: screen({
     path: 'admin/courses',
@@ -46,6 +48,13 @@ export const courseScreens = {
     access: 'admin',
     console: { icon: 'book-edit', hint: 'Modules, assessments and approval steps' },
     load: () => import('../../screens/authoring/AdminCoursesScreen'),
+  }),
+  CertificateLookUp: screen({
+    path: 'admin/certificates',
+    title: 'Check a certificate',
+    access: 'admin',
+    console: { icon: 'certificate', hint: 'Look one up by its serial' },
+    load: () => import('../../screens/certificates/CertificateLookUpScreen'),
   }),
   CourseEditor: screen<{ id?: string } | undefined>({
     path: 'admin/course/:id?',

@@ -18,5 +18,6 @@ export const homeScreens = {
     path: 'admin',
     title: 'Admin console',
     access: 'admin',
+    load: () => import('../../screens/console/AdminConsoleScreen'),
   }),
 };
