@@ -47,8 +47,8 @@ export function Notice({
           </Text>
         )}
         {!!children && <Text tone={ink}>{children}</Text>}
+        {action && <Button {...action} variant="link" className="-mb-2 self-end" />}
       </View>
-      {action && <Button {...action} variant="link" className="-my-2 max-w-[40%]" />}
     </View>
   );
 }
