@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { modulesFor } from './modules';
 import { authenticate } from './modules/signIn/tokens';
 import { createHttpServer } from './platform/http/createHttpServer';
-import { monitor } from './platform/http/monitoring';
+import { serveMetrics } from './platform/http/metrics';
 import { createThrottle } from './platform/http/rateLimits';
 import { registerEndpoint } from './platform/http/registerEndpoint';
 import { serveWebApp } from './platform/http/webApp';
@@ -17,7 +17,7 @@ export interface Server {
 /** The whole server, not yet listening. Production, the stand-in and the tests all use this. */
 export async function buildServer(services: Services): Promise<Server> {
   const app = await createHttpServer(services.settings);
-  monitor(app, services);
+  serveMetrics(app, services.settings);
   const guards = { authenticate, throttle: await createThrottle(app, services.settings) };
   const modules = modulesFor(services.settings);
   for (const { endpoints = [], plugin } of modules) {

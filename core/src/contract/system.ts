@@ -17,6 +17,13 @@ export const systemRoutes = {
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   }),
+  ready: route({
+    method: 'GET',
+    path: '/ready',
+    summary: 'Whether the server can reach its database',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  }),
   openApi: route({
     method: 'GET',
     path: '/openapi.json',

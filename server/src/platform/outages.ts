@@ -3,7 +3,7 @@ export interface Outage {
   message: string;
 }
 
-export const DATABASE_LOST: Outage = {
+const DATABASE_LOST: Outage = {
   code: 'unavailable',
   message: "The server can't reach its database or another service. Try again in a minute.",
 };
@@ -17,9 +17,9 @@ const DISK_FULL: Outage = {
 const FULL_CODES = /^(ENOSPC|EDQUOT|53100)$/;
 const LOST_CODES =
   /^(ECONNREFUSED|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|0800\d|57P0\d|53300)$/;
-// The driver gives these no code. A reset counts only on a read, as a sender's hang-up is one too.
+// The driver gives these no code of their own. A reset counts only on a read, as a sender's hang-up is one too.
 const LOST_MESSAGES =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|read ECONNRESET)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|read ECONNRESET|database .* is not currently accepting connections)/;
 
 /** The outage that caused `error`, if one did. */
 export function outageBehind(error: unknown): Outage | undefined {
