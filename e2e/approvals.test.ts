@@ -9,7 +9,6 @@ import {
   inboxOf,
   MANAGER,
   named,
-  noticesOf,
 } from '../server/test/approvals/given';
 import { enroll, givenCourse } from '../server/test/support/given';
 import {
@@ -50,9 +49,9 @@ test('check 2: nominating for a course that needs approval is pending, and the m
   await screenshot(page, 'nomination-pending');
   expect((await learner.get('/enrollments')).items).toMatchObject([{ status: 'pending_approval' }]);
 
-  const [notice] = await noticesOf(company, manager, 'approval_requested');
-  expect(notice.body).toBe('Jonas Berg · Forecasting Call Volume');
-  const managers = await openApp(company, { as: manager, path: notice.link.replace('app:/', '') });
+  const managers = await openApp(company, { as: manager });
+  await tap(managers, /^Notifications, \d+ unread$/);
+  await tap(managers, /Jonas Berg · Forecasting Call Volume/);
   await see(
     managers,
     'I take over the rota in spring.',

@@ -90,6 +90,14 @@ test('check 4: two of four modules show 50%, and the course counts as in progres
   expect((await learner.get('/enrollments?bucket=inProgress')).items).toMatchObject([
     { courseId: course.id },
   ]);
+
+  await page.goto('/');
+  await expect(
+    page.getByRole('img', { name: '1 course: 0 completed, 1 in progress, 0 not completed' }),
+  ).toBeVisible();
+  await tap(page, 'In progress 1');
+  await onScreen(page, 'My courses');
+  await see(page, course.title, '50%');
 });
 
 test('check 10: a course link opens its page from a cold start, and a wrong id is not found', async () => {

@@ -1,4 +1,3 @@
-import { MINUTE } from '@learning/core/rules/time';
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -13,7 +12,7 @@ import { Touchable } from '../components/Touchable';
 import { useIsDesk } from '../hooks/useIsDesk';
 import { useUser } from '../hooks/useSession';
 import { useAppDispatch } from '../hooks/useStore';
-import { useMenuCountsQuery } from '../services/ShellService';
+import { KEEP_CURRENT, useMenuCountsQuery } from '../services/ShellService';
 import { signOut } from '../store/session';
 import { navigationRef } from './links';
 import { MENU_SCREENS, menuFor } from './menu';
@@ -40,7 +39,7 @@ export function SideMenu({ state, navigation }: DrawerContentComponentProps): Re
   const desk = useIsDesk();
   const insets = useSafeAreaInsets();
   const shut = useDrawerStatus() === 'closed' && !desk;
-  const { data: counts = NO_COUNTS } = useMenuCountsQuery(undefined, { pollingInterval: MINUTE });
+  const { data: counts = NO_COUNTS } = useMenuCountsQuery(undefined, KEEP_CURRENT);
 
   const stack = state.routes[0]?.state?.routes.map(route => route.name) ?? [];
   const current = stack.filter(name => MENU_SCREENS.includes(name)).at(-1) ?? 'Home';

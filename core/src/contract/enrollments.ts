@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { BUCKETS } from '../rules/enrollment';
+import { COURSE_ICONS } from './courses';
 import { enrollmentView } from './enrollmentView';
 import { id, instant, searchQuery, text } from './fields';
 import {
@@ -18,7 +19,7 @@ const note = text(MAX_NOTE).nullish();
 const dueAt = instant.nullish();
 
 export const myCourseView = enrollmentView.extend({
-  course: courseFactsView,
+  course: courseFactsView.extend({ icon: z.enum(COURSE_ICONS) }),
   retryAt: instantView.nullable(),
   /** The approver of a pending request. Null there means the admins. */
   approverName: z.string().nullable(),

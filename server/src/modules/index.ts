@@ -21,6 +21,7 @@ import { courseAdministrationModule } from './administration/courses';
 import { catalogModule } from './catalog/routes';
 import { progressModule } from './progress/routes';
 import { homeModule } from './home/routes';
+import { notificationsModule } from './notifications/routes';
 import { importsModule } from './imports/previews';
 import { mailModule } from './mail/sendMail';
 import { peopleModule } from './people/routes';
@@ -59,6 +60,7 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   attemptsModule,
   assessmentAdministrationModule,
   homeModule,
+  notificationsModule,
   peopleAdministrationModule,
   peopleImportModule,
   listAdministrationModule,

@@ -24,6 +24,7 @@ const selectCourses = prepared(db =>
       course: {
         id: courses.id,
         title: courses.title,
+        icon: courses.icon,
         durationMin: courses.durationMin,
         kpiTags: courses.kpiTags,
       },

@@ -1,18 +1,22 @@
 import { homeRoutes } from '@learning/core/contract/home';
-import { and, eq, not } from 'drizzle-orm';
 import { handle } from '../../platform/http/endpoint';
 import type { ServerModule } from '../../platform/ServerModule';
-import { countToApprove } from '../approvals/inbox';
-import { notifications } from '../notifications/tables';
+import { nextCalendarItems } from '../calendar/calendarItems';
+import { coursesUnderWay } from '../progress/visits';
+import { homeCounts, menuCounts } from './counts';
+
+const UP_NEXT = 3;
 
 export const homeModule: ServerModule = {
   endpoints: [
-    handle(homeRoutes.menuCounts, async ({ scope, user }) => ({
-      unread: await scope.db.$count(
-        notifications,
-        and(eq(notifications.userId, user.id), not(notifications.read)),
-      ),
-      toApprove: await countToApprove(scope, user),
-    })),
+    handle(homeRoutes.home, async ({ scope, user }) => {
+      const [counts, [underWay = null], upNext] = await Promise.all([
+        homeCounts(scope, user.id),
+        coursesUnderWay(scope, user.id, 1),
+        nextCalendarItems(scope, user, UP_NEXT),
+      ]);
+      return { ...counts, points: user.points, underWay, upNext };
+    }),
+    handle(homeRoutes.menuCounts, ({ scope, user }) => menuCounts(scope, user.id)),
   ],
 };
