@@ -254,7 +254,7 @@ test('an admin schedules a series, then moves and cancels its later dates, seein
   await fill(page, 'Starts time', '09:00');
   await expect(field(page, 'Ends time')).toHaveValue('10:00');
   await choose(page, 'Virtual');
-  await see(page, 'JANUS_URL');
+  await see(page, 'holds up to 6 people');
   await choose(page, 'In person');
   await choose(page, 'Weekly');
   await fill(page, 'Number of dates', '3');

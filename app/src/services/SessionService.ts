@@ -10,7 +10,6 @@ const SEEN_BY_ME: Tag[] = ['Session', 'Enrollment'];
 export const sessionApi = addEndpoints(({ query, paged, mutation }) => ({
   sessions: paged(sessionRoutes.list, { provides: SEEN_BY_ME, offline: true }),
   session: query(sessionRoutes.get, { provides: SEEN_BY_ME, offline: true }),
-  sessionLimits: query(sessionRoutes.limits),
   previewNewSession: mutation(sessionRoutes.previewNew),
   createSession: mutation(sessionRoutes.create, { invalidates: SCHEDULE }),
   previewSessionChange: mutation(sessionRoutes.previewChange),
@@ -31,7 +30,6 @@ export const sessionApi = addEndpoints(({ query, paged, mutation }) => ({
 export const {
   useSessionsInfiniteQuery,
   useSessionQuery,
-  useSessionLimitsQuery,
   usePreviewNewSessionMutation,
   useCreateSessionMutation,
   usePreviewSessionChangeMutation,

@@ -169,13 +169,6 @@ export const sessionRoutes = {
     query: searchQuery.extend({ courseId: id.optional(), past: flag.default(false) }),
     response: pageView(sessionView),
   }),
-  limits: route({
-    method: 'GET',
-    path: '/sessions/limits',
-    summary: 'How many people a virtual session can hold on this server',
-    access: 'admin',
-    response: z.object({ virtualSeats: z.number() }),
-  }),
   get: route({
     method: 'GET',
     path: '/sessions/:id',

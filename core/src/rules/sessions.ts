@@ -2,7 +2,7 @@ import { type Instant, MINUTE, shift } from './time';
 
 export const MAX_SERIES_DATES = 500;
 export const MAX_SESSION_DAYS = 14;
-/** Without a video server, everyone sends their picture to everyone else. */
+/** Everyone sends their picture to everyone else, which a phone can do only for a few. */
 export const DIRECT_VIDEO_SEATS = 6;
 
 export const JOIN_OPENS = 10 * MINUTE;
@@ -51,4 +51,4 @@ export function fillSeats<Waiter extends { clash: string | null }>(
 }
 
 /** Why a virtual session cannot have that many seats, and what to do about it. */
-export const VIDEO_LIMIT_MESSAGE = `A virtual session holds up to ${DIRECT_VIDEO_SEATS} people. For more, ask whoever runs the server to connect a Janus video server with the JANUS_URL setting.`;
+export const VIDEO_LIMIT_MESSAGE = `A virtual session holds up to ${DIRECT_VIDEO_SEATS} people. For more, schedule several sessions or meet in person.`;

@@ -31,6 +31,7 @@ import { recognitionModule } from './recognition/routes';
 import { demoSignInModule } from './signIn/demoRoutes';
 import { signInModule } from './signIn/routes';
 import { systemModule } from './system/routes';
+import { videoModule } from './video/routes';
 
 export const modulesFor = (settings: Settings): ServerModule[] => [
   systemModule,
@@ -50,6 +51,7 @@ export const modulesFor = (settings: Settings): ServerModule[] => [
   enrollmentsModule,
   withdrawalModule,
   sessionsModule,
+  videoModule(),
   calendarModule,
   mailModule,
   importsModule({ people: commitPeople, questions: commitQuestions }),

@@ -46,8 +46,11 @@ const environment = z.object({
   ADMIN_EMAILS: list,
   SIGN_IN_DAYS: z.coerce.number().positive().max(365).default(14),
 
-  /** A Janus video server, which lifts the limit on a virtual session's seats. */
-  JANUS_URL: z.url().optional(),
+  /** The company's TURN server, which carries video between networks. */
+  TURN_URLS: list
+    .pipe(z.array(z.string().regex(/^turns?:[^/]+$/, 'Use the form turn:turn.example.com:3478')))
+    .optional(),
+  TURN_SECRET: z.string().optional(),
 
   /** The company's mail server. Without it no email is sent. */
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),

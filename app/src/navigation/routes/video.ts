@@ -5,5 +5,6 @@ export const videoScreens = {
     path: 'room/:sessionId',
     title: 'Video room',
     onDemand: true,
+    load: () => import('../../screens/video/RoomScreen'),
   }),
 };

@@ -1,5 +1,5 @@
 import { isWallClock, type Session, SESSION_TYPES } from '@learning/core/contract/sessions';
-import { DIRECT_VIDEO_SEATS, VIDEO_LIMIT_MESSAGE } from '@learning/core/rules/sessions';
+import { VIDEO_LIMIT_MESSAGE } from '@learning/core/rules/sessions';
 import { fromWallClock, shiftWallClock, wallMsBetween } from '@learning/core/rules/wallClock';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useRef, useState } from 'react';
@@ -27,7 +27,7 @@ import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { type SessionForm, useSessionForm } from '../../hooks/useSessionForm';
 import { useNow } from '../../hooks/useTime';
 import { useCourseQuery, useCourseSearchInfiniteQuery } from '../../services/CourseService';
-import { useSessionLimitsQuery, useSessionQuery } from '../../services/SessionService';
+import { useSessionQuery } from '../../services/SessionService';
 
 const TYPES = [...SESSION_TYPES]
   .reverse()
@@ -112,7 +112,6 @@ function PlaceFields({
   session?: Session;
 }): ReactElement {
   const virtual = useWatch({ control, name: 'type' }) === 'virtual';
-  const limited = useSessionLimitsQuery().currentData?.virtualSeats === DIRECT_VIDEO_SEATS;
   const host = session?.hostId ? { id: session.hostId, name: session.hostName ?? '' } : null;
   return (
     <>
@@ -137,7 +136,7 @@ function PlaceFields({
         name="capacity"
         label="Capacity"
         suffix="seats"
-        hint={virtual && limited ? VIDEO_LIMIT_MESSAGE : undefined}
+        hint={virtual ? VIDEO_LIMIT_MESSAGE : undefined}
       />
       <FormSwitchField
         control={control}

@@ -123,7 +123,7 @@ async function planEdits(tx: Scope, id: string, change: SessionChange): Promise<
     const times = newTimes && (before === edited ? span : followingSpan(before, edited, span));
     const after = { ...before, ...details, ...times };
     if (details.type ?? details.capacity) {
-      assertRoomHolds(tx, after);
+      assertRoomHolds(after);
     }
     if (after.startAt !== before.startAt) {
       after.nextReminderAt = nextSessionReminder(after.startAt, tx.now);

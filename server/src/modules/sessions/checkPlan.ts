@@ -1,10 +1,9 @@
-import { type DoubleBooking, MAX_SEATS } from '@learning/core/contract/sessions';
+import type { DoubleBooking } from '@learning/core/contract/sessions';
 import { DIRECT_VIDEO_SEATS, VIDEO_LIMIT_MESSAGE } from '@learning/core/rules/sessions';
 import { and, eq, sql } from 'drizzle-orm';
 import { preparedSql } from '../../platform/database/statements';
 import { invalid } from '../../platform/refusals';
 import type { Scope } from '../../platform/scope';
-import type { Settings } from '../../platform/settings';
 import { users } from '../people/tables';
 import { heldDuring } from './audience';
 import { clashColumns } from './findSessions';
@@ -12,14 +11,10 @@ import type { SessionRow } from './tables';
 
 const MAX_WARNINGS = 20;
 
-export const virtualSeats = (settings: Settings): number =>
-  settings.JANUS_URL ? MAX_SEATS : DIRECT_VIDEO_SEATS;
-
 export function assertRoomHolds(
-  scope: Scope,
   { type, capacity }: Pick<SessionRow, 'type' | 'capacity'>,
 ): void {
-  if (type === 'virtual' && capacity > virtualSeats(scope.settings)) {
+  if (type === 'virtual' && capacity > DIRECT_VIDEO_SEATS) {
     throw invalid('capacity', VIDEO_LIMIT_MESSAGE);
   }
 }

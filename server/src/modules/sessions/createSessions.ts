@@ -24,7 +24,7 @@ async function plan(scope: Scope, input: NewSession): Promise<SessionRow[]> {
   const { repeat, title, type, capacity, courseId = null, hostId = null } = input;
   const first = resolveSpan(input.startAt, input.endAt, input.timeZone ?? scope.settings.TIME_ZONE);
   const dates = repeat ? seriesDates(first, repeat) : [first];
-  assertRoomHolds(scope, input);
+  assertRoomHolds(input);
   await assertMayHost(scope, hostId);
   if (courseId && (await scope.db.$count(courses, eq(courses.id, courseId))) === 0) {
     throw invalid('courseId', 'Choose a course from the list.');

@@ -7,7 +7,6 @@ import type { Scope } from '../../platform/scope';
 import type { ServerModule } from '../../platform/ServerModule';
 import { checkIn, currentCode, markByHand } from './attendance';
 import { cancelSession, changeSession, previewCancel, previewChange } from './changeSessions';
-import { virtualSeats } from './checkPlan';
 import { createSession, previewNewSession } from './createSessions';
 import { clashesWith, listSessions, readSession } from './findSessions';
 import { headcount, listRoster, sendRoster } from './roster';
@@ -26,7 +25,6 @@ async function readBooking(scope: Scope, user: Member, sessionId: string): Promi
 export const sessionsModule: ServerModule = {
   endpoints: [
     handle(sessionRoutes.list, ({ scope, user, query }) => listSessions(scope, user, query)),
-    handle(sessionRoutes.limits, ({ scope }) => ({ virtualSeats: virtualSeats(scope.settings) })),
     handle(sessionRoutes.get, async ({ scope, user, params }) => {
       const session = await readSession(scope, user, params.id);
       return { ...session, clashes: await clashesWith(scope, user, session) };
