@@ -1,3 +1,4 @@
+import type { IceServer } from '@learning/core/contract/video';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import * as native from 'react-native-webrtc';
@@ -12,7 +13,7 @@ export interface Devices {
   video: false | { facingMode: 'user'; width: number; height: number; frameRate: number };
 }
 
-export const createPeer = (configuration: RTCConfiguration): RTCPeerConnection =>
+export const createPeer = (configuration: { iceServers: IceServer[] }): RTCPeerConnection =>
   new native.RTCPeerConnection(configuration) as unknown as RTCPeerConnection;
 
 export const openDevices = async (devices: Devices): Promise<MediaStream> =>
