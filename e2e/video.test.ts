@@ -126,3 +126,8 @@ test('someone who denies the camera still watches, until the host removes them',
   await see(page, 'The host removed you from this session.');
   await see(hosting, 'Who is here (1)');
 });
+
+test('the admin console says when no TURN server is set', async () => {
+  const page = await openApp(company, { as: company.admin, path: '/admin' });
+  await see(page, 'No TURN server is set');
+});

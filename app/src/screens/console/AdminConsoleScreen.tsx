@@ -4,6 +4,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { VideoStatusCard } from '../../components/video/VideoStatusCard';
 import type { Tone } from '../../config/theme';
 import { approvalScreens } from '../../navigation/routes/approvals';
 import { assessmentScreens } from '../../navigation/routes/assessments';
@@ -56,6 +57,7 @@ export default function AdminConsoleScreen(): ReactElement {
           </RowGroup>
         </Section>
       ))}
+      <VideoStatusCard />
     </Screen>
   );
 }

@@ -11,9 +11,7 @@ import type { SessionRow } from './tables';
 
 const MAX_WARNINGS = 20;
 
-export function assertRoomHolds(
-  { type, capacity }: Pick<SessionRow, 'type' | 'capacity'>,
-): void {
+export function assertRoomHolds({ type, capacity }: Pick<SessionRow, 'type' | 'capacity'>): void {
   if (type === 'virtual' && capacity > DIRECT_VIDEO_SEATS) {
     throw invalid('capacity', VIDEO_LIMIT_MESSAGE);
   }
