@@ -62,7 +62,7 @@ function Donut({ chart, onOpen }: DonutProps): ReactElement {
       accessible
       role="img"
       aria-label={`${countOf(total, 'course')}: ${spoken.join(', ')}`}
-      onStartShouldSetResponder={() => total > 0}
+      onStartShouldSetResponderCapture={() => total > 0}
       onResponderRelease={open}
       className="web:cursor-pointer"
       style={{ width: RADIUS * 2, height: RADIUS * 2 }}
