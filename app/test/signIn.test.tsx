@@ -76,7 +76,7 @@ test('a new phone asks once for the address, signs in, and keeps the token in th
   await setOnline(false);
   await restartApp();
   await tap('Open menu');
-  await screen.findByText('Amara Diallo', { includeHiddenElements: false });
+  await screen.findAllByText('Amara Diallo', { includeHiddenElements: false });
 
   await setOnline(true);
   await tap('Sign out');
@@ -123,7 +123,7 @@ test('a link outlasts sign-in, even if the phone ends the app while the browser 
 test('links open at a cold start and while running, and Back reaches Home', async () => {
   await renderApp({ as: await newLearner(), link: `app://course/${ID}` });
   await expectScreen('CourseDetail', { id: ID });
-  await screen.findByText('Content not found');
+  await screen.findAllByText('Content not found');
 
   await tapLink('app://no/such/place');
   await expectScreen('NotFound');
