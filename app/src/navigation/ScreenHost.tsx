@@ -42,9 +42,6 @@ export function NotFoundScreen(): ReactElement {
 export function LoadedScreen({ entry }: { entry: Entry<unknown> }): ReactElement {
   const params: Record<string, string | undefined> = { ...useRoute().params };
   const { Component, failed, retry } = useScreenCode(entry, useOnline());
-  if (!entry.load) {
-    return <NotFoundScreen />;
-  }
   if (!Component) {
     return (
       <Screen title={entry.title}>

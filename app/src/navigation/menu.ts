@@ -58,7 +58,7 @@ export function menuFor(role: Role, counts: MenuCounts): MenuGroup[] {
   // A learner can be a named approver or a delegate, and then needs the way in too.
   const approves = role !== 'learner' || counts.toApprove > 0;
   const offered = ({ screen }: MenuEntry) =>
-    SCREENS[screen].load && mayOpen(SCREENS[screen], role) && (screen !== 'Approvals' || approves);
+    mayOpen(SCREENS[screen], role) && (screen !== 'Approvals' || approves);
   return GROUPS.map(group => ({ ...group, entries: group.entries.filter(offered) })).filter(
     group => group.entries.length > 0,
   );

@@ -16,13 +16,13 @@ export interface ScreenEntry<Props extends Params | undefined = Params | undefin
   console?: { icon: IconName; hint: string };
   /** In a browser, fetch its code only when it opens. Admin screens always wait for that. */
   onDemand?: boolean;
-  load?: () => Promise<{ default: ComponentType<Props extends undefined ? {} : Props> }>;
+  load: () => Promise<{ default: ComponentType<Props extends undefined ? {} : Props> }>;
 }
 
 declare const paramsType: unique symbol;
 
 export type Screen<Props> = Omit<ScreenEntry, 'load'> & {
-  load?: () => Promise<{ default: ComponentType }>;
+  load: () => Promise<{ default: ComponentType }>;
   [paramsType]?: [Props];
 };
 

@@ -8,10 +8,7 @@ type AnyScreen = Screen<unknown>;
 const loaded = new Map<AnyScreen, ComponentType>();
 
 async function loadScreen(screen: AnyScreen): Promise<void> {
-  const module = await screen.load?.();
-  if (module) {
-    loaded.set(screen, module.default);
-  }
+  loaded.set(screen, (await screen.load()).default);
 }
 
 /**
