@@ -2,6 +2,7 @@ import { paramNames } from '@learning/core/contract/route';
 import { DrawerActions, useRoute } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { DeniedState } from '../components/DeniedState';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
@@ -56,8 +57,11 @@ export function LoadedScreen({ entry }: { entry: Entry<unknown> }): ReactElement
 
 export function ScreenHost(): ReactElement {
   const entry = SCREENS[useRoute().name as ScreenName];
+  const navigation = useAppNavigation();
   return mayOpen(entry, useUser().role) ? (
-    <LoadedScreen entry={entry} />
+    <ErrorBoundary onLeave={() => navigation.reset({ routes: [{ name: 'Home' }] })}>
+      <LoadedScreen entry={entry} />
+    </ErrorBoundary>
   ) : (
     <Screen title={entry.title}>
       <DeniedState />

@@ -12,21 +12,21 @@ export function FirstSteps(): ReactElement | null {
   return (
     <Card title="First steps" subtitle="The catalog is empty until you publish a course.">
       <Row
-        icon="numeric-1"
+        icon="numeric-1-circle"
         tone="success"
         title="Name your departments and job roles"
         subtitle="People choose from them when they register"
         onPress={() => navigation.navigate('AdminLists')}
       />
       <Row
-        icon="numeric-2"
+        icon="numeric-2-circle"
         tone="success"
         title="Bring in managers and their teams"
         subtitle="Managers approve their team's nominations"
         onPress={() => navigation.navigate('PeopleImport')}
       />
       <Row
-        icon="numeric-3"
+        icon="numeric-3-circle"
         tone="success"
         title="Write and publish a course"
         subtitle="It needs only a title and one module"
