@@ -1,5 +1,5 @@
 import type { CourseDetail } from '@learning/core/contract/courses';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { WithCourse } from '../../components/courses/WithCourse';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -15,13 +15,21 @@ function useShownModule(addressed?: string): [string | undefined, (id?: string) 
   const navigation = useAppNavigation();
   const [shown, show] = useState(addressed);
   const [followed, follow] = useState(addressed);
+  // The address that we last asked for. Its arrival must not undo a tap made since.
+  const written = useRef<string | undefined | null>(null);
   if (addressed !== followed) {
     follow(addressed);
-    show(addressed);
+    if (addressed !== written.current) show(addressed);
   }
   useEffect(() => {
+    written.current = null;
+  }, [addressed]);
+  useEffect(() => {
     if (shown === addressed) return;
-    const timer = setTimeout(() => navigation.setParams({ moduleId: shown }), ADDRESS_DELAY_MS);
+    const timer = setTimeout(() => {
+      written.current = shown;
+      navigation.setParams({ moduleId: shown });
+    }, ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [shown, addressed, navigation]);
   return [shown, show];
